@@ -1,0 +1,24 @@
+/** Edits the text of a number being typed. The text may be empty, or only its sign. */
+import { ENTRY_DIGITS } from './numerals';
+
+/** The zero before a decimal point is not one of them. */
+export function typedDigitCount(text: string): number {
+  return text.replace(/^-?0?/, '').replace('.', '').length;
+}
+
+function isFull(text: string): boolean {
+  return typedDigitCount(text) >= ENTRY_DIGITS;
+}
+
+export function appendDigit(text: string, digit: string): string {
+  return isFull(text) ? text : text.replace(/^(-?)0$/, '$1') + digit;
+}
+
+export function appendPoint(text: string): string {
+  if (text.includes('.') || isFull(text)) return text;
+  return /\d/.test(text) ? `${text}.` : `${text}0.`;
+}
+
+export function toggleSign(text: string): string {
+  return text.startsWith('-') ? text.slice(1) : `-${text}`;
+}
