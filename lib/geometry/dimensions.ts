@@ -1,0 +1,9 @@
+import type { Amount } from '@/lib/engine/arithmetic';
+
+export type Letter = 'a' | 'b' | 'c' | 'd' | 'h' | 'r';
+
+/** A `leg` is a right triangle's and an `arm` is a trapezoid's: Slovak has a word for each. */
+export type DimensionRole = 'side' | 'base' | 'height' | 'radius' | 'leg' | 'arm';
+
+export type Dimension = readonly [Letter, DimensionRole];
+export type Lengths = Record<Letter, Amount>;

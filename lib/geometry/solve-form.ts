@@ -1,0 +1,77 @@
+/** From the text in a Shape Form's fields to its result, or to a problem for each field at fault. */
+import type { ShapeId } from '@/constants/shape-drawings';
+import { type Amount, isInRange } from '@/lib/engine/arithmetic';
+import { type NumberProblem, type ReadNumber, readNumber } from '@/lib/numbers/read-number';
+import type { Language } from '@/lib/settings';
+import type { DimensionRole, Lengths, Letter } from './dimensions';
+import type { Breach } from './limits';
+import { type Formula, type Quantity, SHAPES } from './shapes';
+
+export type FieldTexts = Partial<Record<Letter, string>>;
+type FieldProblem = { code: NumberProblem | 'notPositive' | 'tooLarge' | 'tooSmall' } | Breach;
+
+export type FormField = {
+  letter: Letter;
+  role: DimensionRole;
+  text: string;
+  optional: boolean;
+  /** Null unless the text is a valid length. */
+  reading: ReadNumber | null;
+  problem: FieldProblem | null;
+};
+type SolvedForm = { fields: FormField[]; formula: Formula; result: Amount | null };
+
+const LONGEST_LENGTH = 1e9;
+
+function readLength(text: string, language: Language): Pick<FormField, 'reading' | 'problem'> {
+  const reading = readNumber(text, language);
+  if (!reading.ok) {
+    return {
+      reading: null,
+      problem: reading.problem === 'empty' ? null : { code: reading.problem },
+    };
+  }
+  if (!reading.amount.greaterThan(0)) return { reading: null, problem: { code: 'notPositive' } };
+  if (reading.amount.greaterThan(LONGEST_LENGTH))
+    return { reading: null, problem: { code: 'tooLarge' } };
+  return { reading, problem: null };
+}
+
+export function solveForm(
+  shapeId: ShapeId,
+  quantity: Quantity,
+  texts: FieldTexts,
+  language: Language,
+): SolvedForm {
+  const shape = SHAPES[shapeId];
+  const formula = quantity.withHeight && texts.h?.trim() ? quantity.withHeight : quantity.formula;
+  const known: Partial<Lengths> = {};
+  const fields = (quantity.figure ?? shape).dimensions.map(([letter, role]): FormField => {
+    const text = texts[letter] ?? '';
+    const { reading, problem } = readLength(text, language);
+    known[letter] = reading?.amount;
+    return { letter, role, text, optional: !formula.needs.includes(letter), reading, problem };
+  });
+
+  function blame(letter: Letter, problem: FieldProblem): void {
+    for (const field of fields) if (field.letter === letter) field.problem ??= problem;
+  }
+
+  for (const limit of shape.limits ?? []) {
+    const breach = limit(known);
+    if (breach) blame(breach.letter, breach);
+  }
+  if (fields.some((field) => field.problem || (!field.optional && !field.reading))) {
+    return { fields, formula, result: null };
+  }
+
+  // Every length that the formula needs is known by now.
+  const lengths = known as Lengths;
+  const result = formula.compute(lengths);
+  if (isInRange(result)) return { fields, formula, result };
+  const shortest = formula.needs.reduce((one, other) =>
+    lengths[other].lessThan(lengths[one]) ? other : one,
+  );
+  blame(shortest, { code: 'tooSmall' });
+  return { fields, formula, result: null };
+}

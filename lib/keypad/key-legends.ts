@@ -1,0 +1,79 @@
+/** What is written on a key, and what a screen reader calls it. */
+import { KEY_COLOURS } from '@/constants/key-colours';
+import { toAmount } from '@/lib/engine/arithmetic';
+import { OPERATOR_SIGNS } from '@/lib/engine/expression';
+import { MINUS, numeral } from '@/lib/engine/numerals';
+import { localise } from '@/lib/numbers/localise';
+import type { Language } from '@/lib/settings';
+import type { Translate } from '@/lib/translate';
+import { type BaseKeyId, isDigitKey } from './base-keys';
+import { cellAt, type Grid } from './grid';
+import type { Placement } from './placements';
+import { OPERATION_SIGNS, type ProgKey } from './prog-keys';
+
+type Legend = { title: string; detail: string | null };
+
+const BASE_SIGNS = { ...OPERATOR_SIGNS, dot: '.', eq: '=', clear: 'C', sign: '±' };
+
+/** Backspace has an icon instead: the typeface lacks its sign. */
+export function baseKeySign(keyId: Exclude<BaseKeyId, 'back'>, language: Language): string {
+  return isDigitKey(keyId) ? keyId.slice(1) : localise(BASE_SIGNS[keyId], language);
+}
+
+export function baseKeyName(keyId: BaseKeyId, t: Translate): string {
+  return isDigitKey(keyId) ? keyId.slice(1) : t(`key.${keyId}`);
+}
+
+/** In the Layout Editor a key also says where it stands and what colour it has. */
+export function placementName(
+  { keyId, position, colorIndex }: Placement,
+  grid: Grid,
+  t: Translate,
+): string {
+  const { left, top } = cellAt(position, grid);
+  return t('layout.place', {
+    key: baseKeyName(keyId, t),
+    row: Math.round(top / grid.rowHeight) + 1,
+    column: Math.round(left / grid.columnWidth) + 1,
+    colour: t(`colour.${KEY_COLOURS[colorIndex].name}`),
+  });
+}
+
+export function progKeyLegend(key: ProgKey, language: Language): Legend {
+  switch (key.type) {
+    case 'empty':
+      return { title: '+', detail: null };
+    case 'function':
+      return { title: OPERATION_SIGNS[key.op], detail: null };
+    case 'mem':
+      return {
+        title: 'MEM',
+        detail: key.memValue && localise(numeral(toAmount(key.memValue)), language),
+      };
+    case 'number': {
+      const value = localise(key.value, language).replace(/^-/, MINUS);
+      return key.label === null
+        ? { title: value, detail: null }
+        : { title: key.label, detail: value };
+    }
+  }
+}
+
+function spokenContent(key: ProgKey, language: Language, t: Translate): (string | null)[] {
+  const { title, detail } = progKeyLegend(key, language);
+  switch (key.type) {
+    case 'empty':
+      return [t('keyType.empty')];
+    case 'function':
+      return [t(`operation.${key.op}`)];
+    case 'mem':
+      return [t(detail ? 'key.memory' : 'key.memoryEmpty'), detail];
+    case 'number':
+      return [title, detail];
+  }
+}
+
+export function progKeyName(key: ProgKey, language: Language, t: Translate): string {
+  const parts = [t('key.numbered', { number: key.slot + 1 }), ...spokenContent(key, language, t)];
+  return parts.filter(Boolean).join(', ');
+}

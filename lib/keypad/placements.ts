@@ -1,0 +1,38 @@
+/** The position and colour of each base key. */
+import { type ColourIndex, NEUTRAL } from '@/constants/key-colours';
+import { BASE_KEY_IDS, type BaseKeyId } from './base-keys';
+import { WIDE_POSITION } from './grid';
+
+export type Placement = { keyId: BaseKeyId; position: number; colorIndex: ColourIndex };
+
+export const FIRST_PLACEMENTS: Placement[] = BASE_KEY_IDS.map((keyId, index) => ({
+  keyId,
+  position: index > WIDE_POSITION ? index + 1 : index,
+  colorIndex: NEUTRAL,
+}));
+
+/** Puts a key at a position, and the key that was there in its place. */
+export function swapInto(placements: Placement[], keyId: BaseKeyId, position: number): Placement[] {
+  const moved = placements.find((placement) => placement.keyId === keyId);
+  const displaced = placements.find((placement) => placement.position === position);
+  if (!moved || !displaced || moved === displaced) return placements;
+  return placements.map((placement) => {
+    if (placement === moved) return { ...moved, position };
+    return placement === displaced ? { ...displaced, position: moved.position } : placement;
+  });
+}
+
+export function recolour(
+  placements: Placement[],
+  keyId: BaseKeyId,
+  colorIndex: ColourIndex,
+): Placement[] {
+  return placements.map((placement) =>
+    placement.keyId === keyId ? { ...placement, colorIndex } : placement,
+  );
+}
+
+/** The order in which Tab and a screen reader should meet the keys. */
+export function inGridOrder(placements: Placement[]): Placement[] {
+  return [...placements].sort((first, second) => first.position - second.position);
+}

@@ -1,0 +1,71 @@
+/** The eight programmable keys: what they can hold and what a tap on one sends. */
+import { type ColourIndex, NEUTRAL } from '@/constants/key-colours';
+import { type Amount, PI, toAmount } from '@/lib/engine/arithmetic';
+import type { Command } from '@/lib/engine/calculation';
+import { OPERATOR_SIGNS } from '@/lib/engine/expression';
+import { valueOf } from '@/lib/engine/operand';
+
+export const KEY_TYPES = ['empty', 'number', 'function', 'mem'] as const;
+export const OPERATIONS = ['add', 'sub', 'mul', 'div', 'sqrt', 'square', 'percent', 'pi'] as const;
+
+export type KeyType = (typeof KEY_TYPES)[number];
+export type Operation = (typeof OPERATIONS)[number];
+
+export type KeyContent =
+  | { type: 'empty' }
+  | { type: 'number'; value: string; label: string | null }
+  | { type: 'function'; op: Operation }
+  | { type: 'mem'; memValue: string | null };
+export type ProgKey = KeyContent & { slot: number; colorIndex: ColourIndex };
+
+export const OPERATION_SIGNS: Record<Operation, string> = {
+  ...OPERATOR_SIGNS,
+  sqrt: '√x',
+  square: 'x²',
+  percent: '%',
+  pi: 'π',
+};
+
+export function emptyKey(slot: number): ProgKey {
+  return { slot, type: 'empty', colorIndex: NEUTRAL };
+}
+
+export const FIRST_PROG_KEYS: ProgKey[] = Array.from({ length: 8 }, (_, slot) => emptyKey(slot));
+
+export function operationCommand(op: Operation): Command {
+  switch (op) {
+    case 'pi':
+      return { type: 'value', value: valueOf(PI, 'given') };
+    case 'sqrt':
+    case 'square':
+    case 'percent':
+      return { type: 'function', name: op };
+    default:
+      return { type: 'operator', operator: op };
+  }
+}
+
+export function recallCommand(result: string): Command {
+  return { type: 'value', value: valueOf(toAmount(result), 'recalled') };
+}
+
+/** An Empty key and an empty MEM key have nothing to send. */
+export function progKeyCommand(key: ProgKey): Command | null {
+  switch (key.type) {
+    case 'empty':
+      return null;
+    case 'number':
+      return { type: 'value', value: valueOf(toAmount(key.value), 'given', key.label) };
+    case 'function':
+      return operationCommand(key.op);
+    case 'mem':
+      return key.memValue === null ? null : recallCommand(key.memValue);
+  }
+}
+
+/** Returns the same list when no key changes, so that nothing is drawn or stored again. */
+export function fillMemories(keys: ProgKey[], result: Amount): ProgKey[] {
+  const memValue = result.toString();
+  if (!keys.some((key) => key.type === 'mem' && key.memValue !== memValue)) return keys;
+  return keys.map((key) => (key.type === 'mem' ? { ...key, memValue } : key));
+}

@@ -1,0 +1,14 @@
+import type { Salvage } from './salvage';
+
+/** How one part of the app's state is kept under one storage key. */
+export type Codec<T> = {
+  storageKey: string;
+  /** For defaults that come from the device, and should not change when the device does. */
+  storedAtFirstStart?: boolean;
+  /** Null stores nothing: the key is removed. */
+  encode: (value: T) => unknown;
+  /** Takes any JSON, keeps what is good in it, and fills in the rest from `fallback`. */
+  decode: (json: unknown, fallback: T, salvage: Salvage) => T;
+  /** Lays what the user changed from `assumed` to `current` over what turned out to be `stored`. */
+  overlay: (versions: { stored: T; assumed: T; current: T }) => T;
+};

@@ -1,0 +1,62 @@
+import type { KeyContent, KeyType, ProgKey } from '@/lib/keypad/prog-keys';
+import type { Codec } from './codec';
+import { FIELD } from './field-schemas';
+import type { Fields, Salvage } from './salvage';
+
+function toRecord({ slot, type, colorIndex, ...content }: ProgKey): Fields {
+  return { slot, type, value: null, label: null, op: null, memValue: null, ...content, colorIndex };
+}
+
+/** A record whose type is damaged still tells it by the field that is filled. */
+function evidentType({ value, op, memValue }: Fields): KeyType {
+  if (value) return 'number';
+  if (op) return 'function';
+  return memValue ? 'mem' : 'empty';
+}
+
+function contentOf(record: Fields, salvage: Salvage): KeyContent {
+  const type = salvage.field(FIELD.keyType, record.type, evidentType(record));
+  switch (type) {
+    case 'empty':
+      return { type };
+    case 'number': {
+      const value = salvage.field(FIELD.keyValue, record.value, null);
+      const label = salvage.field(FIELD.keyLabel, record.label, null);
+      return value === null ? { type: 'empty' } : { type, value, label };
+    }
+    case 'function': {
+      const op = salvage.field(FIELD.operation, record.op, null);
+      return op === null ? { type: 'empty' } : { type, op };
+    }
+    case 'mem':
+      return { type, memValue: salvage.field(FIELD.memory, record.memValue, null) };
+  }
+}
+
+export const progKeysCodec: Codec<ProgKey[]> = {
+  storageKey: 'progKeys',
+  encode: (keys) => keys.map(toRecord),
+
+  decode(json, fallback, salvage) {
+    const records = salvage.records(json);
+    const claimed = fallback.map(({ slot }) =>
+      [records[slot], ...records].find((record) => record?.slot === slot),
+    );
+    return fallback.map((blank) => {
+      const { slot } = blank;
+      // A record whose slot is damaged is still known by its place in the list.
+      const unclaimed = claimed.includes(records[slot]) ? undefined : records[slot];
+      const record = claimed[slot] ?? salvage.lost(unclaimed);
+      if (!record) return blank;
+      const colorIndex = salvage.field(FIELD.colour, record.colorIndex, blank.colorIndex);
+      return { slot, colorIndex, ...contentOf(record, salvage) };
+    });
+  },
+
+  overlay({ stored, assumed, current }) {
+    const asText = (key: ProgKey): string => JSON.stringify(toRecord(key));
+    const untouched = assumed.map(asText);
+    const changed = current.filter((key) => !untouched.includes(asText(key)));
+    return stored.map((key) => changed.find(({ slot }) => slot === key.slot) ?? key);
+  },
+};
