@@ -1,0 +1,1 @@
+export { LayoutEditor as default } from '@/components/layout-editor/LayoutEditor';

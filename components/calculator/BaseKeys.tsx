@@ -1,0 +1,48 @@
+import { memo, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
+import { useApp, useAppState } from '@/context/app';
+import { useWording } from '@/context/wording';
+import { BASE_KEY_COMMANDS } from '@/lib/keypad/base-keys';
+import { type Grid, gridSize } from '@/lib/keypad/grid';
+import { baseKeyName } from '@/lib/keypad/key-legends';
+import { inGridOrder, type Placement } from '@/lib/keypad/placements';
+import { TouchKey } from './TouchKey';
+
+const BaseKey = memo(function BaseKey({
+  placement,
+  grid,
+}: {
+  placement: Placement;
+  grid: Grid;
+}): ReactNode {
+  const { actions } = useApp();
+  const { t } = useWording();
+  const { keyId, position } = placement;
+  const target = useMemo(
+    () => ({ onTap: () => actions.send(BASE_KEY_COMMANDS[keyId]) }),
+    [actions, keyId],
+  );
+  return (
+    <TouchKey
+      position={position}
+      grid={grid}
+      target={target}
+      name={baseKeyName(keyId, t)}
+      testID={`key-${keyId}`}
+    >
+      {(cap) => <BaseKeyCap {...cap} placement={placement} />}
+    </TouchKey>
+  );
+});
+
+export function BaseKeys({ grid }: { grid: Grid }): ReactNode {
+  const placements = useAppState((state) => state.basePlacements);
+  return (
+    <View style={gridSize(grid)}>
+      {inGridOrder(placements).map((placement) => (
+        <BaseKey key={placement.keyId} placement={placement} grid={grid} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GradientPanel } from '@/components/ui/GradientPanel';
+import { suppressClick } from '@/components/ui/suppress-click';
+import { GAP, TOUCH_SIZE } from '@/constants/tokens';
+import { useApp, useAppState } from '@/context/app';
+import { HOLD_MS } from '@/lib/keypad/press-tracker';
+import type { Size } from '@/lib/layout/calculator-layout';
+import { layOutDisplay, LINE_SPACING } from '@/lib/layout/display-layout';
+import { DisplayButtons } from './DisplayButtons';
+import { DisplayMessages } from './DisplayMessages';
+import { ExpressionLine } from './ExpressionLine';
+import { ResultLine } from './ResultLine';
+import { SubtotalLine } from './SubtotalLine';
+
+/** Each line has a fixed height and reads the calculation itself, so a key redraws only text. */
+export function Display({ size, margin }: { size: Size; margin: number }): ReactNode {
+  const { clipboard } = useApp();
+  const setting = useAppState((state) => state.settings.displaySize);
+  const { compact, inset, padding, lineWidth, expressionSize, resultSize, subtotalSize } =
+    layOutDisplay(size, setting);
+  const buttonsEnd = inset + TOUCH_SIZE;
+  const betweenButtons = { height: TOUCH_SIZE, marginHorizontal: buttonsEnd + GAP.small - padding };
+  return (
+    <GradientPanel style={[size, { margin }]}>
+      <Pressable
+        testID="display"
+        accessible={false}
+        tabIndex={-1}
+        delayLongPress={HOLD_MS}
+        onLongPress={clipboard.offer}
+        onPressIn={clipboard.withdraw}
+        onTouchEnd={suppressClick}
+        style={[styles.lines, { paddingHorizontal: padding, paddingVertical: inset }]}
+      >
+        <View style={[styles.line, compact && betweenButtons]}>
+          <ExpressionLine size={expressionSize} />
+        </View>
+        <View style={[styles.line, compact ? styles.rest : { height: resultSize * 1.15 }]}>
+          <ResultLine width={lineWidth} size={resultSize} />
+        </View>
+        <View style={[styles.line, { height: subtotalSize * LINE_SPACING + GAP.tiny }]}>
+          <SubtotalLine width={lineWidth} size={subtotalSize} />
+        </View>
+      </Pressable>
+      <DisplayButtons inset={inset} />
+      <DisplayMessages top={compact ? 0 : buttonsEnd - GAP.tiny} />
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    cursor: 'auto',
+    userSelect: 'none',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  line: { justifyContent: 'center' },
+  rest: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
+import { ShapeRow } from '@/components/shapes/ShapeRow';
+import { gridSize } from '@/lib/keypad/grid';
+import { BaseKeys } from './BaseKeys';
+import { Display } from './Display';
+import { ProgKeys } from './ProgKeys';
+
+function Reachable({ scrolls, children }: PropsWithChildren<{ scrolls: boolean }>): ReactNode {
+  if (!scrolls) return children;
+  return (
+    <ScrollView
+      testID="keypad-scroller"
+      persistentScrollbar
+      contentContainerStyle={styles.scrolled}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Arranges the display, the shape row and the keys in one pane or two. */
+export const Panes = memo(function Panes(): ReactNode {
+  const { twoPanes, scrolls, display, shapeRowBleed, progGrid, baseGrid } = useCalculatorLayout();
+  const { gap, mirrored } = baseGrid;
+  return (
+    <View style={[styles.panes, mirrored && styles.swapped]}>
+      <View style={styles.pane}>
+        <Display size={display} margin={gap / 2} />
+        <Reachable scrolls={scrolls}>
+          <ShapeRow width={gridSize(progGrid).width} gap={gap} bleed={shapeRowBleed} />
+          <ProgKeys grid={progGrid} />
+          {!twoPanes && <BaseKeys grid={baseGrid} />}
+        </Reachable>
+      </View>
+      {twoPanes && (
+        <View style={styles.pane}>
+          <Reachable scrolls={scrolls}>
+            <BaseKeys grid={baseGrid} />
+          </Reachable>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  swapped: { flexDirection: 'row-reverse' },
+  pane: { alignItems: 'center', justifyContent: 'center' },
+  scrolled: { alignItems: 'center' },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Question } from '@/components/ui/Question';
+import { useApp } from '@/context/app';
+import { useWording } from '@/context/wording';
+import type { Amount } from '@/lib/engine/arithmetic';
+import { numeral } from '@/lib/engine/numerals';
+import { localise } from '@/lib/numbers/localise';
+
+/** Asks whether a pasted `1,234` is a little over one or over a thousand. */
+export function PasteQuestion(readings: { decimal: Amount; thousands: Amount }): ReactNode {
+  const { actions, clipboard } = useApp();
+  const { t, language } = useWording();
+  const answers = Object.entries(readings).map(([reading, amount]) => ({
+    label: localise(numeral(amount), language),
+    testID: `paste-${reading}`,
+    onChoose: () => clipboard.pasteAmount(amount),
+  }));
+  return (
+    <Question
+      title={t('pasteQuestion.title')}
+      body={t('pasteQuestion.body')}
+      answers={answers}
+      onClose={actions.closeOverlay}
+    />
+  );
+}

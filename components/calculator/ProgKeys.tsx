@@ -1,0 +1,56 @@
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
+import { useApp, useAppState } from '@/context/app';
+import { useWording } from '@/context/wording';
+import { type Grid, gridSize } from '@/lib/keypad/grid';
+import { progKeyName } from '@/lib/keypad/key-legends';
+import type { ProgKey } from '@/lib/keypad/prog-keys';
+import { Shake } from './Shake';
+import { TouchKey } from './TouchKey';
+
+const ProgrammableKey = memo(function ProgrammableKey({
+  progKey,
+  grid,
+}: {
+  progKey: ProgKey;
+  grid: Grid;
+}): ReactNode {
+  const { actions } = useApp();
+  const { t, language } = useWording();
+  const [emptyRecalls, setEmptyRecalls] = useState(0);
+  const { slot } = progKey;
+  const target = useMemo(
+    () => ({
+      onTap: () => actions.tapProgKey(slot, () => setEmptyRecalls((count) => count + 1)),
+      onHold: () => actions.editProgKey(slot),
+    }),
+    [actions, slot],
+  );
+  const canShake = progKey.type === 'mem' && (progKey.memValue === null || emptyRecalls > 0);
+  return (
+    <TouchKey
+      position={slot}
+      grid={grid}
+      target={target}
+      name={progKeyName(progKey, language, t)}
+      testID={`prog-${slot}`}
+    >
+      {(props) => {
+        const cap = <ProgKeyCap {...props} progKey={progKey} />;
+        return canShake ? <Shake count={emptyRecalls}>{cap}</Shake> : cap;
+      }}
+    </TouchKey>
+  );
+});
+
+export function ProgKeys({ grid }: { grid: Grid }): ReactNode {
+  const progKeys = useAppState((state) => state.progKeys);
+  return (
+    <View style={gridSize(grid)}>
+      {progKeys.map((progKey) => (
+        <ProgrammableKey key={progKey.slot} progKey={progKey} grid={grid} />
+      ))}
+    </View>
+  );
+}

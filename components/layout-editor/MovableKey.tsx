@@ -1,0 +1,98 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import Animated, { type SharedValue } from 'react-native-reanimated';
+import { assistiveProps } from '@/components/keypad/assistive-props';
+import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
+import { capCorner } from '@/components/keypad/KeyCap';
+import { suppressClick } from '@/components/ui/suppress-click';
+import { useApp } from '@/context/app';
+import { colouredStyles } from '@/context/appearance';
+import { useWording } from '@/context/wording';
+import type { BaseKeyId } from '@/lib/keypad/base-keys';
+import { capSize, cellAt, type Grid } from '@/lib/keypad/grid';
+import { placementName } from '@/lib/keypad/key-legends';
+import type { Placement } from '@/lib/keypad/placements';
+import { useKeyDrag } from './use-key-drag';
+
+type Props = {
+  placement: Placement;
+  grid: Grid;
+  dropTarget: SharedValue<number | null>;
+  /** Whether the key waits for the one to swap with. */
+  marked: boolean;
+  onTap: (placement: Placement) => void;
+  onDrop: (keyId: BaseKeyId, position: number) => void;
+};
+
+export const MovableKey = memo(function MovableKey({
+  placement,
+  grid,
+  dropTarget,
+  marked,
+  onTap,
+  onDrop,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { feedback } = useApp();
+  const { t } = useWording();
+  const { keyId, position } = placement;
+  const { drag, placing, glow } = useKeyDrag({
+    position,
+    grid,
+    dropTarget,
+    onLift: feedback.keyHeld,
+    onDrop: (target) => onDrop(keyId, target),
+  });
+  const onActivate = (): void => onTap(placement);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onEnd(({ pointerType }, wasTapped) => {
+      // Enter and Space arrive as a click as well.
+      if (wasTapped && pointerType !== PointerType.KEY) onActivate();
+    });
+  const cell = cellAt(position, grid);
+  const size = capSize(cell, grid);
+  const outline = { margin: grid.gap / 2, borderRadius: capCorner(size) };
+  return (
+    <>
+      <View style={[styles.socket, outline, { left: cell.left, top: cell.top }, size]} />
+      <GestureDetector
+        gesture={Gesture.Race(drag.withTestId(`drag-${keyId}`), tap.withTestId(`tap-${keyId}`))}
+      >
+        <Animated.View
+          style={[styles.cell, { padding: grid.gap / 2 }, placing]}
+          onTouchEnd={suppressClick}
+        >
+          <BaseKeyCap
+            {...assistiveProps({ name: placementName(placement, grid, t), onActivate }, t)}
+            testID={`place-${keyId}`}
+            placement={placement}
+            size={size}
+          />
+          <Animated.View testID={`glow-${keyId}`} style={[styles.ring, outline, glow]} />
+          {marked && <View style={[styles.ring, outline]} />}
+        </Animated.View>
+      </GestureDetector>
+    </>
+  );
+});
+
+const useStyles = colouredStyles((colours) => ({
+  cell: { position: 'absolute' },
+  socket: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.outline,
+    transform: [{ scale: 0.96 }],
+  },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colours.accent,
+    backgroundColor: colours.glow,
+    pointerEvents: 'none',
+  },
+}));

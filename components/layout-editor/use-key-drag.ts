@@ -1,0 +1,91 @@
+/** Lifting, dragging and dropping one key. All of the motion runs on the UI thread. */
+import { useEffect } from 'react';
+import type { ViewStyle } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { cellAt, type Grid, positionAt } from '@/lib/keypad/grid';
+
+type Options = {
+  position: number;
+  grid: Grid;
+  /** The position of the key that a drop would swap with. */
+  dropTarget: SharedValue<number | null>;
+  onLift: () => void;
+  onDrop: (position: number) => void;
+};
+type AnimatedStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+type KeyDrag = { drag: PanGesture; placing: AnimatedStyle; glow: AnimatedStyle };
+
+const LIFT_AFTER_MS = 300;
+const GLIDE = { duration: 180 };
+
+export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Options): KeyDrag {
+  const { left, top, width, height } = cellAt(position, grid);
+  const x = useSharedValue(left);
+  const y = useSharedValue(top);
+  const span = useSharedValue(width);
+  const lift = useSharedValue(0);
+  const grip = useSharedValue({ x: 0, y: 0 });
+
+  useEffect(() => {
+    x.set(withTiming(left, GLIDE));
+    y.set(withTiming(top, GLIDE));
+    span.set(withTiming(width, GLIDE));
+  }, [left, top, width, x, y, span]);
+
+  function positionUnderFinger(moved: {
+    translationX: number;
+    translationY: number;
+  }): number | null {
+    'worklet';
+    const start = grip.get();
+    return positionAt({ x: start.x + moved.translationX, y: start.y + moved.translationY }, grid);
+  }
+
+  const drag = Gesture.Pan()
+    .activateAfterLongPress(LIFT_AFTER_MS)
+    .maxPointers(1)
+    .onStart((event) => {
+      grip.set({ x: left + event.x, y: top + event.y });
+      lift.set(withTiming(1, GLIDE));
+      scheduleOnRN(onLift);
+    })
+    .onUpdate((event) => {
+      x.set(left + event.translationX);
+      y.set(top + event.translationY);
+      dropTarget.set(positionUnderFinger(event));
+    })
+    .onEnd((event, wasDropped) => {
+      const target = wasDropped ? positionUnderFinger(event) : null;
+      dropTarget.set(null);
+      lift.set(withTiming(0, GLIDE));
+      if (target === null || target === position) {
+        x.set(withTiming(left, GLIDE));
+        y.set(withTiming(top, GLIDE));
+      } else {
+        scheduleOnRN(onDrop, target);
+      }
+    });
+
+  const placing = useAnimatedStyle<ViewStyle>(() => ({
+    width: span.get(),
+    height,
+    zIndex: lift.get() > 0 ? 2 : 1,
+    transform: [
+      { translateX: x.get() },
+      { translateY: y.get() },
+      { scale: 1 + 0.1 * lift.get() },
+      { rotate: `${-3 * lift.get()}deg` },
+    ],
+  }));
+  const glow = useAnimatedStyle<ViewStyle>(() => ({
+    opacity: dropTarget.get() === position ? 1 : lift.get(),
+  }));
+  return { drag, placing, glow };
+}

@@ -1,0 +1,122 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormScroller } from '@/components/ui/FormScroller';
+import { IconTile } from '@/components/ui/IconTile';
+import { leavePage } from '@/components/ui/leave-page';
+import { PageFrame } from '@/components/ui/PageFrame';
+import { Segments } from '@/components/ui/Segments';
+import { TextButton } from '@/components/ui/TextButton';
+import { useMeasuredSize } from '@/components/ui/use-measured-size';
+import { useSafeSize } from '@/components/ui/use-safe-size';
+import { useTextRoom } from '@/components/ui/use-text-room';
+import { Words } from '@/components/ui/Words';
+import type { ShapeId } from '@/constants/shape-drawings';
+import { GAP } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { useWording } from '@/context/wording';
+import { valueOf } from '@/lib/engine/operand';
+import { quantityOf, SHAPES } from '@/lib/geometry/shapes';
+import { type FieldTexts, solveForm } from '@/lib/geometry/solve-form';
+import type { Letter } from '@/lib/geometry/dimensions';
+import { DimensionFields } from './DimensionFields';
+import { FormAnswer } from './FormAnswer';
+import { ShapeDiagram } from './ShapeDiagram';
+
+/** With less height than this, the answer leaves the scrolling body to stand beside Send. */
+const ROOMY_HEIGHT = 680;
+const COMPACT_SEND_WIDTH = 116;
+
+export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
+  const { actions } = useApp();
+  const { t, language } = useWording();
+  const { contentWidth } = useTextRoom();
+  const screen = useSafeSize();
+  const [room, onLayout] = useMeasuredSize();
+  const [quantity, setQuantity] = useState(() => quantityOf(shapeId));
+  const [texts, setTexts] = useState<FieldTexts>({});
+  const [focused, setFocused] = useState<Letter | null>(null);
+  const hasSent = useRef(false);
+
+  const { fields, formula, result } = solveForm(shapeId, quantity, texts, language);
+  const figureId = quantity.figure?.id ?? SHAPES[shapeId].figureId ?? shapeId;
+  const { height } = room ?? screen;
+  const compact = height < ROOMY_HEIGHT;
+  const answerWidth = compact ? contentWidth - COMPACT_SEND_WIDTH - GAP.small : contentWidth;
+  const answer = (
+    <FormAnswer formula={formula} result={result} width={answerWidth} compact={compact} />
+  );
+
+  function send(): void {
+    if (!result || hasSent.current) return;
+    hasSent.current = true;
+    actions.send({ type: 'value', value: valueOf(result, 'derived') });
+    leavePage();
+  }
+
+  return (
+    <PageFrame
+      title={t(`shape.${figureId}`)}
+      leading={
+        <IconTile
+          icon="close"
+          label={t('common.close')}
+          testID="back"
+          onPress={() => leavePage()}
+        />
+      }
+    >
+      <View style={styles.room} onLayout={onLayout}>
+        <FormScroller>
+          <ShapeDiagram
+            shapeId={figureId}
+            lit={focused}
+            height={Math.max(90, Math.min(180, height * 0.22))}
+          />
+          <Segments
+            name={t('form.quantity')}
+            choices={SHAPES[shapeId].quantities.map(({ id }) => id)}
+            chosen={quantity.id}
+            labelOf={(id) => t(`quantity.${id}`)}
+            onChoose={(id) => setQuantity(quantityOf(shapeId, id))}
+            testIDPrefix="quantity"
+          />
+          <DimensionFields
+            fields={fields}
+            focused={focused}
+            onFocus={setFocused}
+            onType={(letter, text) => setTexts((current) => ({ ...current, [letter]: text }))}
+          />
+          {quantity.withHeight && (
+            <Words kind="small" tone="quietInk">
+              {t('form.heightShortcut')}
+            </Words>
+          )}
+          {!compact && answer}
+        </FormScroller>
+        <View style={styles.footer}>
+          {compact && answer}
+          <TextButton
+            look="filled"
+            label={t('form.send')}
+            testID="form-send"
+            disabled={!result}
+            onPress={send}
+            style={styles.send}
+          />
+        </View>
+      </View>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    gap: GAP.small,
+    paddingHorizontal: GAP.large,
+    paddingTop: GAP.small,
+    paddingBottom: GAP.medium,
+  },
+  send: { flex: 1, minHeight: 54, paddingHorizontal: GAP.small },
+});

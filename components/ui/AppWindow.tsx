@@ -1,0 +1,47 @@
+/** What surrounds every screen: fonts, splash, status bar and the window's own background. */
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { TYPEFACE } from '@/constants/tokens';
+import { useColours, useScheme } from '@/context/appearance';
+import { useWording } from '@/context/wording';
+import { ShapeIcon } from './ShapeIcon';
+
+export function AppWindow({ children }: PropsWithChildren): ReactNode {
+  const scheme = useScheme();
+  const { page } = useColours();
+  const { language } = useWording();
+  const [hasFonts, fontFault] = useFonts({
+    [TYPEFACE.medium]: SpaceGrotesk_500Medium,
+    [TYPEFACE.bold]: SpaceGrotesk_700Bold,
+    ...Ionicons.font,
+    ...ShapeIcon.font,
+  });
+  // A browser draws text again when its font arrives. A phone does not, so it waits.
+  const isReady = Platform.OS === 'web' || hasFonts || fontFault !== null;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(page);
+  }, [page]);
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </GestureHandlerRootView>
+  );
+}

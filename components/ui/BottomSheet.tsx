@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP, WIDEST_PAGE } from '@/constants/tokens';
+import { colouredStyles } from '@/context/appearance';
+import { useWording } from '@/context/wording';
+import { DialogRegion } from './DialogRegion';
+import { KeypadCover } from './KeypadCover';
+import { useMeasuredSize } from './use-measured-size';
+
+type Props = PropsWithChildren<{ title: string; onDismiss: () => void }>;
+
+/** A sheet that is open while it is rendered. It has no closing animation to swallow a press. */
+export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useWording();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [room, onLayout] = useMeasuredSize();
+  const { height } = room ?? window;
+  const keyboardHeight = window.height - height;
+  const fit = {
+    maxHeight: height - insets.top - GAP.small,
+    paddingBottom: GAP.medium + Math.max(0, insets.bottom - keyboardHeight),
+  };
+  return (
+    <KeypadCover onLayout={onLayout}>
+      <Modal
+        visible
+        testID="sheet"
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.modal}
+        contentContainerStyle={styles.surface}
+      >
+        <DialogRegion title={title} onDismiss={onDismiss} style={[styles.panel, fit]}>
+          {children}
+        </DialogRegion>
+      </Modal>
+    </KeypadCover>
+  );
+}
+
+const corners = { borderTopLeftRadius: CORNER.panel, borderTopRightRadius: CORNER.panel };
+
+const useStyles = colouredStyles((colours) => ({
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  surface: { ...corners, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
+  panel: { ...corners, backgroundColor: colours.sheet, overflow: 'hidden' },
+}));

@@ -1,0 +1,36 @@
+import { type ReactNode, useId } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
+import { CORNER, DISPLAY_COLOURS } from '@/constants/tokens';
+
+/** A rounded panel on the display's gradient. */
+export function GradientPanel({ style, children, ...props }: ViewProps): ReactNode {
+  // In a browser, a gradient that shares its id with one on a hidden screen draws nothing.
+  const id = `gradient${useId().replace(/\W/g, '')}`;
+  return (
+    <View {...props} style={[styles.panel, style]}>
+      <View aria-hidden style={styles.backing}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
+              {DISPLAY_COLOURS.gradient.map(({ offset, colour }) => (
+                <Stop key={offset} offset={offset} stopColor={colour} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderRadius: CORNER.panel,
+    overflow: 'hidden',
+    backgroundColor: DISPLAY_COLOURS.ground,
+  },
+  backing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,94 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { GAP, TOUCH_SIZE, WIDEST_PAGE } from '@/constants/tokens';
+import { colouredStyles } from '@/context/appearance';
+import { KeypadCover } from './KeypadCover';
+import { Underlay } from './Underlay';
+import { Words } from './Words';
+
+type Props = PropsWithChildren<{
+  title: string;
+  leading: ReactNode;
+  trailing?: ReactNode;
+  /** A sheet or dialog over the page. */
+  overlay?: ReactNode;
+  maxWidth?: number;
+}>;
+
+const RULE = 2;
+export const HEADER_HEIGHT = TOUCH_SIZE + 2 * GAP.small + RULE;
+
+/** The frame of every page but the calculator: safe area, header, keyboard and greatest width. */
+export function PageFrame({
+  title,
+  leading,
+  trailing,
+  overlay,
+  maxWidth = WIDEST_PAGE,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.page}>
+      <View style={styles.glow} />
+      <KeypadCover>
+        <Underlay covered={Boolean(overlay)} style={styles.fill}>
+          <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
+            <View style={[styles.column, styles.barContent, { maxWidth }]}>
+              {leading}
+              <View style={styles.heading}>
+                <View style={styles.dot} />
+                <Words
+                  kind="title"
+                  role="heading"
+                  maxFontSizeMultiplier={1.15}
+                  style={styles.headingText}
+                >
+                  {title}
+                </Words>
+              </View>
+              {trailing ?? <View style={styles.counterweight} />}
+            </View>
+          </SafeAreaView>
+          <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
+            <View style={[styles.column, styles.fill, { maxWidth }]}>{children}</View>
+          </SafeAreaView>
+        </Underlay>
+      </KeypadCover>
+      {overlay}
+    </View>
+  );
+}
+
+const useStyles = colouredStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  glow: {
+    position: 'absolute',
+    right: 0,
+    width: 176,
+    height: 190,
+    borderBottomLeftRadius: 140,
+    backgroundColor: colours.glow,
+  },
+  bar: { backgroundColor: colours.sheet, borderBottomWidth: RULE, borderColor: colours.accentTint },
+  barContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.small,
+    paddingHorizontal: GAP.large,
+    paddingVertical: GAP.small,
+  },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.small,
+  },
+  headingText: { flexShrink: 1, lineHeight: 21 },
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colours.accent },
+  counterweight: { width: TOUCH_SIZE },
+}));

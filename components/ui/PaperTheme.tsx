@@ -1,0 +1,48 @@
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  ThemeProvider,
+} from 'react-native-paper';
+import { CORNER, type Scheme, SCHEME_COLOURS, TYPEFACE } from '@/constants/tokens';
+import { useScheme } from '@/context/appearance';
+
+function paperThemeFor(scheme: Scheme): MD3Theme {
+  const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const colours = SCHEME_COLOURS[scheme];
+  return {
+    ...stock,
+    // Segmented buttons take five times this.
+    roundness: CORNER.control / 5,
+    fonts: configureFonts({
+      config: { fontFamily: TYPEFACE.medium, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...stock.colors,
+      primary: colours.accent,
+      onPrimary: colours.onAccent,
+      secondaryContainer: colours.accentTint,
+      onSecondaryContainer: colours.accent,
+      background: colours.page,
+      surface: colours.sheet,
+      onSurface: colours.ink,
+      onSurfaceVariant: colours.quietInk,
+      outline: colours.outline,
+      error: colours.danger,
+      backdrop: colours.scrim,
+      // The snackbar lies on the dark display, so it is light in both schemes.
+      inverseSurface: SCHEME_COLOURS.light.sheet,
+      inverseOnSurface: SCHEME_COLOURS.light.ink,
+      inversePrimary: SCHEME_COLOURS.light.accent,
+    },
+  };
+}
+
+/** Dresses Paper's controls in the app's look. It is not at the root, so the keypad starts without Paper. */
+export function PaperTheme({ children }: PropsWithChildren): ReactNode {
+  const scheme = useScheme();
+  const theme = useMemo(() => paperThemeFor(scheme), [scheme]);
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+}

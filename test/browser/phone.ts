@@ -1,0 +1,103 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { keyTestIds } from '../key-script';
+import { asStoredTexts } from '../stored-data';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, isMobile: true, locale: 'en-GB' };
+
+const HOLD_MS = 800;
+const DRAG_STEPS = 8;
+
+/** Uses the app as a finger does, through Chromium's own touch input. */
+export class Phone {
+  static async on(page, url) {
+    return Object.assign(new Phone(), { page, url, cdp: await page.context().newCDPSession(page) });
+  }
+
+  async open(stored = {}, path = '/') {
+    await this.page.addInitScript((entries) => {
+      if (sessionStorage.seeded) return;
+      sessionStorage.seeded = true;
+      for (const [key, text] of entries) localStorage.setItem(key, text);
+    }, asStoredTexts(stored));
+    await this.page.goto(this.url + path);
+    await this.ready();
+  }
+
+  async restart() {
+    await this.page.goto(this.url);
+    await this.ready();
+  }
+
+  async ready() {
+    await this.page.getByRole('button').first().waitFor();
+    await this.page.evaluate(() => document.fonts.ready);
+  }
+
+  get(testId) {
+    return this.page.getByTestId(testId);
+  }
+
+  stored(key) {
+    return this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+  }
+
+  async centre(testId) {
+    const { x, y, width, height } = await this.get(testId).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  touch(type, ...touchPoints) {
+    return this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  async touchAt(point, dwell = 0) {
+    await this.touch('touchStart', point);
+    await sleep(dwell);
+    await this.touch('touchEnd');
+  }
+
+  async tap(...testIds) {
+    for (const testId of testIds) await this.get(testId).tap();
+  }
+
+  async press(script) {
+    for (const testId of keyTestIds(script)) {
+      await this.get(testId).waitFor();
+      await this.touchAt(await this.centre(testId));
+    }
+  }
+
+  async hold(testId) {
+    await this.touchAt(await this.centre(testId), HOLD_MS);
+  }
+
+  async fill(fields) {
+    for (const [testId, text] of Object.entries(fields)) await this.get(testId).fill(text);
+  }
+
+  async slide(from, to, steps = DRAG_STEPS) {
+    for (let step = 1; step <= steps; step++) {
+      const along = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps;
+      await this.touch('touchMove', { x: along('x'), y: along('y') });
+    }
+  }
+
+  /** Lifts a key in the Layout Editor and carries it to another key or a point. The finger stays down. */
+  async carry(keyId, target) {
+    const from = await this.centre(`place-${keyId}`);
+    const to = typeof target === 'string' ? await this.centre(`place-${target}`) : target;
+    await this.touch('touchStart', from);
+    await sleep(HOLD_MS);
+    await this.slide(from, to);
+  }
+
+  async drag(keyId, target, ending = 'touchEnd') {
+    await this.carry(keyId, target);
+    await this.touch(ending);
+    await this.page.waitForFunction(
+      (id) => getComputedStyle(document.querySelector(`[data-testid=glow-${id}]`)).opacity === '0',
+      keyId,
+    );
+    await this.get(`place-${keyId}`).scrollIntoViewIfNeeded();
+  }
+}
