@@ -1,7 +1,12 @@
 /** Builds what the app stores, for tests that start from keys or settings already saved. */
 const EMPTY = { type: 'empty', value: null, label: null, op: null, memValue: null, colorIndex: 0 };
 
-export const numberKey = (value, label = null, colorIndex = 0) => ({ type: 'number', value, label, colorIndex });
+export const numberKey = (value, label = null, colorIndex = 0) => ({
+  type: 'number',
+  value,
+  label,
+  colorIndex,
+});
 export const functionKey = (op, colorIndex = 0) => ({ type: 'function', op, colorIndex });
 export const memKey = (memValue = null, colorIndex = 0) => ({ type: 'mem', memValue, colorIndex });
 
@@ -10,7 +15,15 @@ export function storedKeys(...keys) {
 }
 
 export function storedSettings(changes = {}) {
-  return { theme: 'system', displaySize: 'medium', leftHanded: false, sound: true, haptics: true, language: 'en', ...changes };
+  return {
+    theme: 'system',
+    displaySize: 'medium',
+    leftHanded: false,
+    sound: true,
+    haptics: true,
+    language: 'en',
+    ...changes,
+  };
 }
 
 export function storedResults(count) {
@@ -23,11 +36,15 @@ export function storedResults(count) {
 
 /** Strings stand as they are, so that a test can store corrupt text. */
 export function asStoredTexts(stored) {
-  return Object.entries(stored).map(([key, value]) => [key, typeof value === 'string' ? value : JSON.stringify(value)]);
+  return Object.entries(stored).map(([key, value]) => [
+    key,
+    typeof value === 'string' ? value : JSON.stringify(value),
+  ]);
 }
 
 export function tilersKeys(language = 'en') {
-  const [vat, tile, hour] = language === 'sk' ? ['DPH', 'Dlažba', 'Hodina'] : ['VAT', 'Tile', 'Hour'];
+  const [vat, tile, hour] =
+    language === 'sk' ? ['DPH', 'Dlažba', 'Hodina'] : ['VAT', 'Tile', 'Hour'];
   return storedKeys(
     numberKey('1.23', vat, 6),
     numberKey('24.9', tile, 2),

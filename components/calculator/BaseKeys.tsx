@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
 import { useApp, useAppState } from '@/context/app';
@@ -19,15 +19,12 @@ const BaseKey = memo(function BaseKey({
   const { actions } = useApp();
   const { t } = useWording();
   const { keyId, position } = placement;
-  const target = useMemo(
-    () => ({ onTap: () => actions.send(BASE_KEY_COMMANDS[keyId]) }),
-    [actions, keyId],
-  );
+  const onTap = useCallback(() => actions.send(BASE_KEY_COMMANDS[keyId]), [actions, keyId]);
   return (
     <TouchKey
       position={position}
       grid={grid}
-      target={target}
+      onTap={onTap}
       name={baseKeyName(keyId, t)}
       testID={`key-${keyId}`}
     >

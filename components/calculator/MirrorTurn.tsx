@@ -12,7 +12,11 @@ type Props = PropsWithChildren<{ mirrored: boolean }>;
 
 const TURN_MS = 420;
 
-function Turning({ mirrored, children }: Props): ReactNode {
+/**
+ * Turns a key over, like a card, when the calculator comes back into view with its hand changed.
+ * It turns in place, because keys that glided across would send a quick tap to the wrong one.
+ */
+export function MirrorTurn({ mirrored, children }: Props): ReactNode {
   const isInView = useIsFocused();
   const lastSeen = useRef(!mirrored);
   const width = useSharedValue(1);
@@ -23,17 +27,6 @@ function Turning({ mirrored, children }: Props): ReactNode {
     width.set(withSequence(withTiming(0.1, { duration: 0 }), withTiming(1, { duration: TURN_MS })));
   }, [isInView, mirrored, width]);
   return <Animated.View style={[styles.fill, turn]}>{children}</Animated.View>;
-}
-
-/**
- * Turns a key over, like a card, when the calculator comes back into view with its hand changed.
- * It turns in place, because keys that glided across would send a quick tap to the wrong one.
- */
-export function MirrorTurn({ mirrored, children }: Props): ReactNode {
-  // Most starts never change hands, and do not pay for twenty-seven animated views.
-  const [atStart, setAtStart] = useState<boolean | 'changed'>(mirrored);
-  if (atStart === !mirrored) setAtStart('changed');
-  return atStart === mirrored ? children : <Turning mirrored={mirrored}>{children}</Turning>;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -46,7 +46,8 @@ export const Panes = memo(function Panes(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  // Without `touchAction`, a browser takes a thumb that drifts, or two at once, for a pan or a pinch.
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center', touchAction: 'none' },
   swapped: { flexDirection: 'row-reverse' },
   pane: { alignItems: 'center', justifyContent: 'center' },
   scrolled: { alignItems: 'center' },

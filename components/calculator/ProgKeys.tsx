@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
 import { useApp, useAppState } from '@/context/app';
@@ -20,19 +20,18 @@ const ProgrammableKey = memo(function ProgrammableKey({
   const { t, language } = useWording();
   const [emptyRecalls, setEmptyRecalls] = useState(0);
   const { slot } = progKey;
-  const target = useMemo(
-    () => ({
-      onTap: () => actions.tapProgKey(slot, () => setEmptyRecalls((count) => count + 1)),
-      onHold: () => actions.editProgKey(slot),
-    }),
+  const onTap = useCallback(
+    () => actions.tapProgKey(slot, () => setEmptyRecalls((count) => count + 1)),
     [actions, slot],
   );
+  const onHold = useCallback(() => actions.editProgKey(slot), [actions, slot]);
   const canShake = progKey.type === 'mem' && (progKey.memValue === null || emptyRecalls > 0);
   return (
     <TouchKey
       position={slot}
       grid={grid}
-      target={target}
+      onTap={onTap}
+      onHold={onHold}
       name={progKeyName(progKey, language, t)}
       testID={`prog-${slot}`}
     >

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { FittedLine } from '@/components/ui/FittedLine';
 import { Glyph } from '@/components/ui/Glyph';
 import { useScheme } from '@/context/appearance';
@@ -17,23 +17,20 @@ export function BaseKeyCap({ placement, ...cap }: CapProps & { placement: Placem
   const { language } = useWording();
   const { fill, ink } = baseKeyPaint(placement, useScheme());
   const { keyId } = placement;
-  const { width, height } = cap.size;
-  const legend = useMemo(() => {
-    const size = Math.round(12 + height * 0.23);
-    if (keyId === 'back') return <Glyph name="backspace-outline" colour={ink} size={size} />;
-    const scale = isDigitKey(keyId) || keyId === 'clear' ? 1 : OPERATOR_ENLARGEMENT;
-    return (
-      <FittedLine
-        text={baseKeySign(keyId, language)}
-        colour={ink}
-        width={width}
-        size={size * scale}
-      />
-    );
-  }, [keyId, language, ink, width, height]);
+  const size = Math.round(12 + cap.size.height * 0.23);
+  const scale = isDigitKey(keyId) || keyId === 'clear' ? 1 : OPERATOR_ENLARGEMENT;
   return (
     <KeyCap {...cap} fill={fill}>
-      {legend}
+      {keyId === 'back' ? (
+        <Glyph name="backspace-outline" colour={ink} size={size} />
+      ) : (
+        <FittedLine
+          text={baseKeySign(keyId, language)}
+          colour={ink}
+          width={cap.size.width}
+          size={size * scale}
+        />
+      )}
     </KeyCap>
   );
 }

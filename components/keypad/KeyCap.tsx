@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { CORNER, PRESSED_OPACITY } from '@/constants/tokens';
+import { CORNER } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 import type { Size } from '@/lib/layout/calculator-layout';
 
-export type CapProps = ViewProps & { size: Size; pressed?: boolean };
+export type CapProps = ViewProps & { size: Size; ref?: Ref<View> };
 
 type Props = CapProps & { fill: string; dashed?: boolean };
 
@@ -16,15 +16,10 @@ export function capCorner({ height }: Size): number {
 }
 
 /** The body of a key. It fills its parent; `size` is what that comes to. */
-export function KeyCap({ fill, dashed, pressed, size, ...props }: Props): ReactNode {
+export function KeyCap({ fill, dashed, size, ...props }: Props): ReactNode {
   const styles = useStyles();
   const shape = { backgroundColor: fill, borderRadius: capCorner(size) };
-  return (
-    <View
-      {...props}
-      style={[styles.cap, dashed && styles.dashed, pressed && styles.pressed, shape]}
-    />
-  );
+  return <View {...props} style={[styles.cap, dashed && styles.dashed, shape]} />;
 }
 
 const useStyles = colouredStyles((colours) => ({
@@ -38,5 +33,4 @@ const useStyles = colouredStyles((colours) => ({
     cursor: 'pointer',
   },
   dashed: { borderStyle: 'dashed', borderColor: colours.outline },
-  pressed: { opacity: PRESSED_OPACITY, borderColor: colours.accent, transform: [{ scale: 0.95 }] },
 }));

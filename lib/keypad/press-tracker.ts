@@ -4,12 +4,15 @@
  */
 import type { Point } from './grid';
 
-export type PressTarget = { onTap: () => void; onHold?: () => void };
+export type PressTarget = {
+  onTap: () => void;
+  onHold?: () => void;
+  showPressed?: (pressed: boolean) => void;
+};
 export type PressFeedback = { keyDown: () => void; keyHeld: () => void };
 
 export type PressTracker = {
-  /** Returns whether the touch counts as a press. */
-  down: (target: PressTarget, at: Point) => boolean;
+  down: (target: PressTarget, at: Point) => void;
   release: (target: PressTarget) => void;
   cancel: (target: PressTarget) => void;
   /** A whole press with no finger: a screen reader's, or a hardware key's. */
@@ -32,6 +35,7 @@ export function createPressTracker(feedback: PressFeedback): PressTracker {
     const target = waiting;
     waiting = null;
     clearTimeout(holdTimer);
+    target?.showPressed?.(false);
     return target;
   }
 
@@ -54,13 +58,13 @@ export function createPressTracker(feedback: PressFeedback): PressTracker {
 
   return {
     down(target, at) {
-      if (echoesTouchAbove(at)) return false;
+      if (echoesTouchAbove(at)) return;
       touchAbove = null;
       takeWaiting()?.onTap();
       waiting = target;
+      target.showPressed?.(true);
       if (target.onHold) holdTimer = setTimeout(() => hold(target), HOLD_MS);
       feedback.keyDown();
-      return true;
     },
     release(target) {
       if (waiting === target) takeWaiting()?.onTap();

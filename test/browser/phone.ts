@@ -2,7 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { keyTestIds } from '../key-script';
 import { asStoredTexts } from '../stored-data';
 
-export const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, isMobile: true, locale: 'en-GB' };
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-GB',
+};
 
 const HOLD_MS = 800;
 const DRAG_STEPS = 8;

@@ -1,0 +1,43 @@
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useApp } from '@/context/app';
+import type { PressTarget } from '@/lib/keypad/press-tracker';
+
+export type KeyCellProps = PropsWithChildren<{
+  target: PressTarget;
+  style: StyleProp<ViewStyle>;
+  testID: string;
+}>;
+
+/** A key that is held for long still acts on release. The default gives up after half a second. */
+const LONGEST_PRESS_MS = 600_000;
+
+/**
+ * Reports a phone's fingers on one key to the press tracker. Each key has a native gesture of its
+ * own, because `Pressable` follows one finger at a time and loses the second of two rolling thumbs.
+ */
+export function KeyCell({ target, testID, ...view }: KeyCellProps): ReactNode {
+  const { presses } = useApp();
+  const gesture = useMemo(() => {
+    const down = (finger: { absoluteX: number; absoluteY: number }): void =>
+      presses.down(target, { x: finger.absoluteX, y: finger.absoluteY });
+    return Gesture.Tap()
+      .runOnJS(true)
+      .withTestId(testID)
+      .maxDuration(LONGEST_PRESS_MS)
+      .onBegin((finger) => down(finger))
+      .onTouchesDown(({ numberOfTouches, changedTouches }) => {
+        // A second thumb on the same key, as in 100, joins the gesture instead of beginning one.
+        if (numberOfTouches > changedTouches.length) changedTouches.forEach(down);
+      })
+      .onFinalize((_event, wasLifted) =>
+        wasLifted ? presses.release(target) : presses.cancel(target),
+      );
+  }, [presses, target, testID]);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View {...view} />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,12 @@
+import { Platform, type View } from 'react-native';
+import { PRESSED_OPACITY } from '@/constants/tokens';
+
+const PRESSED = { opacity: PRESSED_OPACITY, transform: 'scale(0.94)' };
+const RESTING = { opacity: 1, transform: 'scale(1)' };
+
+/** Sets the look on the view itself. As state, it would cost two more renders for every press. */
+export function showPressed(cap: View | null, pressed: boolean): void {
+  const style = pressed ? PRESSED : RESTING;
+  if (Platform.OS !== 'web') cap?.setNativeProps({ style });
+  else if (cap instanceof HTMLElement) Object.assign(cap.style, style);
+}
