@@ -62,7 +62,7 @@ export const DISPLAY_COLOURS = {
 
 export const TYPEFACE = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700Bold' };
 export const GAP = { tiny: 4, small: 8, medium: 12, large: 16, wide: 24 };
-export const CORNER = { chip: 8, control: 12, card: 16, panel: 24 };
+export const CORNER = { control: 12, card: 16, panel: 24 };
 export const TOUCH_SIZE = 44;
 export const WIDEST_PAGE = 560;
 /** Beyond this, system text would leave no room for the controls beside it. */

@@ -10,6 +10,9 @@ import { Panes } from './Panes';
 import { PasteQuestion } from './PasteQuestion';
 import { useHardwareKeyboard } from './use-hardware-keyboard';
 
+/** The sound is loaded once the start is over, so that the keypad does not wait for it. */
+const SETTLED_MS = 500;
+
 /** The home screen, with whichever sheet or dialog is open over it. */
 export function Calculator(): ReactNode {
   const { feedback } = useApp();
@@ -17,7 +20,7 @@ export function Calculator(): ReactNode {
   const overlay = useAppState((state) => state.overlay);
   useHardwareKeyboard(useIsFocused() && overlay === null);
   useEffect(() => {
-    const idle = setTimeout(feedback.prepare, 100);
+    const idle = setTimeout(feedback.prepare, SETTLED_MS);
     return () => clearTimeout(idle);
   }, [feedback]);
 

@@ -20,7 +20,7 @@ export function Display({ size, margin }: { size: Size; margin: number }): React
   const { compact, inset, padding, lineWidth, expressionSize, resultSize, subtotalSize } =
     layOutDisplay(size, setting);
   const buttonsEnd = inset + TOUCH_SIZE;
-  const betweenButtons = { height: TOUCH_SIZE, marginHorizontal: buttonsEnd + GAP.small - padding };
+  const flank = compact ? buttonsEnd + GAP.small - padding : 0;
   return (
     <GradientPanel style={[size, { margin }]}>
       <Pressable
@@ -33,8 +33,8 @@ export function Display({ size, margin }: { size: Size; margin: number }): React
         onTouchEnd={suppressClick}
         style={[styles.lines, { paddingHorizontal: padding, paddingVertical: inset }]}
       >
-        <View style={[styles.line, compact && betweenButtons]}>
-          <ExpressionLine size={expressionSize} />
+        <View style={[styles.line, compact && { height: TOUCH_SIZE, marginHorizontal: flank }]}>
+          <ExpressionLine width={lineWidth - 2 * flank} size={expressionSize} />
         </View>
         <View style={[styles.line, compact ? styles.rest : { height: resultSize * 1.15 }]}>
           <ResultLine width={lineWidth} size={resultSize} />

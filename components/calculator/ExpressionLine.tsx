@@ -1,67 +1,18 @@
-import { memo, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
-import { CORNER, DISPLAY_COLOURS, TYPEFACE } from '@/constants/tokens';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { FittedLine } from '@/components/ui/FittedLine';
+import { DISPLAY_COLOURS } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
 import { useWording } from '@/context/wording';
-import type { Link } from '@/lib/engine/chain';
-import { type Piece, writeExpression, writeLinks } from '@/lib/engine/expression';
 import { LINE_SPACING } from '@/lib/layout/display-layout';
-import { localisePiece } from '@/lib/numbers/localise';
-
-type Sized = { size: number };
-
-/** Operands are drawn in runs, so that a key redraws only the end of a long calculation. */
-const RUN_LENGTH = 10;
-
-function Pieces({ pieces, size }: Sized & { pieces: Piece[] }): ReactNode {
-  const { language } = useWording();
-  return pieces.map((piece, index) => {
-    const isText = typeof piece === 'string';
-    return (
-      <Text
-        key={index}
-        allowFontScaling={false}
-        style={[styles.text, !isText && styles.label, { fontSize: isText ? size : size * 0.85 }]}
-      >
-        {localisePiece(piece, language)}
-      </Text>
-    );
-  });
-}
-
-const Run = memo(function Run({
-  last,
-  index,
-  size,
-}: Sized & { last: Link; index: number }): ReactNode {
-  return <Pieces pieces={writeLinks(last, index * RUN_LENGTH)} size={size} />;
-});
-
-const Runs = memo(function Runs({ last, size }: Sized & { last: Link }): ReactNode {
-  const ends = [last];
-  for (let link = last.joint?.left; link; link = link.joint?.left) {
-    if (link.count % RUN_LENGTH === 0) ends.push(link);
-  }
-  return ends
-    .reverse()
-    .map((end, index) => <Run key={index} last={end} index={index} size={size} />);
-});
-
-function WrittenCalculation({ size }: Sized): ReactNode {
-  const { brackets, settled, tail } = writeExpression(useAppState((state) => state.calculation));
-  return (
-    <>
-      {brackets > 0 && <Pieces pieces={['('.repeat(brackets)]} size={size} />}
-      {settled && <Runs last={settled} size={size} />}
-      <Pieces pieces={tail} size={size} />
-    </>
-  );
-}
+import { expressionEms } from '@/lib/layout/expression-width';
+import { WrittenCalculation } from './WrittenCalculation';
 
 /** The whole calculation. The scroller is mirrored, so that it rests at the end as the line grows. */
-export function ExpressionLine({ size }: Sized): ReactNode {
+export function ExpressionLine({ width, size }: { width: number; size: number }): ReactNode {
   const { store } = useApp();
   const { t } = useWording();
+  const overflows = useAppState(({ calculation }) => expressionEms(calculation) * size > width);
   const scroller = useRef<ScrollView>(null);
   const isScrolledBack = useRef(false);
   useEffect(
@@ -74,40 +25,42 @@ export function ExpressionLine({ size }: Sized): ReactNode {
     [store],
   );
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      role="group"
-      aria-label={t('display.expression')}
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        isScrolledBack.current = nativeEvent.contentOffset.x > 0;
-      }}
-      style={[styles.scroller, { height: Math.ceil(size * LINE_SPACING) + 2 }]}
-    >
-      <View testID="expression" style={styles.line}>
-        <WrittenCalculation size={size} />
-      </View>
-    </ScrollView>
+    <View style={[styles.row, { height: Math.ceil(size * LINE_SPACING) + 2 }]}>
+      {/* Without it, 18.55 cut by the edge would read as 8.55. */}
+      {overflows && (
+        <FittedLine
+          aria-hidden
+          testID="expression-more"
+          text="…"
+          weight="medium"
+          colour={DISPLAY_COLOURS.quietInk}
+          width={width}
+          size={size}
+        />
+      )}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        role="group"
+        aria-label={t('display.expression')}
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          isScrolledBack.current = nativeEvent.contentOffset.x > 0;
+        }}
+        style={styles.scroller}
+      >
+        <View testID="expression" style={styles.line}>
+          <WrittenCalculation size={size} />
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, transform: [{ scaleX: -1 }] },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  scroller: { flex: 1, alignSelf: 'stretch', transform: [{ scaleX: -1 }] },
   line: { flexDirection: 'row', alignItems: 'center', transform: [{ scaleX: -1 }] },
-  text: {
-    fontFamily: TYPEFACE.medium,
-    fontVariant: ['tabular-nums'],
-    includeFontPadding: false,
-    color: DISPLAY_COLOURS.quietInk,
-  },
-  label: {
-    paddingHorizontal: 7,
-    borderRadius: CORNER.chip,
-    overflow: 'hidden',
-    color: DISPLAY_COLOURS.ink,
-    backgroundColor: DISPLAY_COLOURS.tile,
-  },
 });

@@ -8,7 +8,7 @@ import { progKeyPaint } from '@/lib/keypad/key-paint';
 import type { KeyType, ProgKey } from '@/lib/keypad/prog-keys';
 import { type CapProps, KeyCap } from './KeyCap';
 
-const TITLE_SIZES: Record<KeyType, number> = { empty: 20, number: 17, function: 22, mem: 17 };
+const TITLE_SIZES: Record<KeyType, number> = { empty: 24, number: 17, function: 22, mem: 17 };
 const USUAL_HEIGHT = 54;
 
 /** A programmable key as the calculator and the Key Editor's preview both draw it. */

@@ -6,13 +6,16 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TYPEFACE } from '@/constants/tokens';
 import { useColours, useScheme } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { ShapeIcon } from './ShapeIcon';
+
+// A browser needs no root for gestures, and so starts without gesture-handler.
+const GestureRoot = Platform.OS === 'web' ? Fragment : GestureHandlerRootView;
 
 export function AppWindow({ children }: PropsWithChildren): ReactNode {
   const scheme = useScheme();
@@ -39,9 +42,9 @@ export function AppWindow({ children }: PropsWithChildren): ReactNode {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

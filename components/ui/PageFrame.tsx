@@ -5,6 +5,7 @@ import { GAP, TOUCH_SIZE, WIDEST_PAGE } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 import { KeypadCover } from './KeypadCover';
 import { Underlay } from './Underlay';
+import { useMeasuredSize } from './use-measured-size';
 import { Words } from './Words';
 
 type Props = PropsWithChildren<{
@@ -16,6 +17,8 @@ type Props = PropsWithChildren<{
   maxWidth?: number;
 }>;
 
+/** A keyboard on a phone held sideways leaves less than this, and the field needs the header's room. */
+const CRAMPED_HEIGHT = 240;
 const RULE = 2;
 export const HEADER_HEIGHT = TOUCH_SIZE + 2 * GAP.small + RULE;
 
@@ -29,12 +32,17 @@ export function PageFrame({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  const [room, onLayout] = useMeasuredSize();
+  const isCramped = room !== null && room.height < CRAMPED_HEIGHT;
   return (
     <View style={styles.page}>
       <View style={styles.glow} />
-      <KeypadCover>
+      <KeypadCover onLayout={onLayout}>
         <Underlay covered={Boolean(overlay)} style={styles.fill}>
-          <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
+          <SafeAreaView
+            edges={['top', 'left', 'right']}
+            style={[styles.bar, isCramped && styles.away]}
+          >
             <View style={[styles.column, styles.barContent, { maxWidth }]}>
               {leading}
               <View style={styles.heading}>
@@ -63,6 +71,7 @@ export function PageFrame({
 
 const useStyles = colouredStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
+  away: { display: 'none' },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   glow: {

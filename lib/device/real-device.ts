@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import type { Device } from './device';
 import { realHaptics } from './real-haptics';
 import { createRealSound } from './real-sound';
@@ -10,5 +11,7 @@ export const realDevice: Device = {
   haptics: realHaptics,
   sound: createRealSound(),
   clipboard: { read: () => getStringAsync(), write: (text) => setStringAsync(text) },
-  language: () => getLocales()[0].languageCode,
+  // In a browser `getLocales` first loads number formats, which the first key would wait for.
+  language: () =>
+    Platform.OS === 'web' ? navigator.language.replace(/-.*/, '') : getLocales()[0].languageCode,
 };

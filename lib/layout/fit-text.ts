@@ -3,8 +3,9 @@
  * cut off for a frame first, and `adjustsFontSizeToFit` does nothing in a browser.
  */
 const EM_WIDTHS: [RegExp, number][] = [
-  [/[\d−]/, 0.62],
-  [/[\s.,·:ijlIíĺ]/, 0.3],
+  [/[\d+−×÷=≈√π]/, 0.62],
+  [/\s/, 0.26],
+  [/[.,’·:ijlIíĺ]/, 0.3],
   [/[frtľť()²-]/, 0.46],
   [/[mwMW%…]/, 0.9],
   [/[a-z\u00df-\u00ff]/, 0.62],
@@ -15,12 +16,19 @@ const WIDEST_EM = 1.25;
 /** Some text engines round each advance to a whole pixel. */
 const ROUNDING_PER_CHARACTER = 0.5;
 
-export function fittingSize(text: string, width: number, largest: number, smallest = 1): number {
-  const characters = [...text];
-  const ems = characters.reduce(
+export function emsOf(text: string): number {
+  return [...text].reduce(
     (sum, character) => sum + (EM_WIDTHS.find(([set]) => set.test(character))?.[1] ?? WIDEST_EM),
     0,
   );
-  const fitting = Math.floor((width - characters.length * ROUNDING_PER_CHARACTER) / ems);
+}
+
+export function fittingSize(
+  text: string,
+  width: number,
+  largest: number,
+  smallest: number = 1,
+): number {
+  const fitting = Math.floor((width - text.length * ROUNDING_PER_CHARACTER) / emsOf(text));
   return Math.max(smallest, Math.min(largest, fitting));
 }

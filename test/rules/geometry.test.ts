@@ -1,0 +1,123 @@
+import * as fc from 'fast-check';
+import { SHAPE_DRAWINGS, SHAPE_IDS } from '@/constants/shape-drawings';
+import { numeral } from '@/lib/engine/numerals';
+import { fieldNote, fieldProblem } from '@/lib/geometry/field-wording';
+import { quantityOf, SHAPES } from '@/lib/geometry/shapes';
+import { solveForm } from '@/lib/geometry/solve-form';
+import { createTranslate } from '@/lib/translate';
+import { plain, readCases } from './support';
+
+const t = createTranslate('en');
+
+function solve(shapeId, quantityId, filled) {
+  const texts = Object.fromEntries(filled.split(' ').map((pair) => pair.split('=')));
+  return solveForm(shapeId, quantityOf(shapeId, quantityId), texts, 'en');
+}
+
+const messages = ({ fields }) =>
+  fields
+    .filter(({ problem }) => problem)
+    .map((field) => `${field.letter}: ${fieldProblem(field, t)}`);
+
+test.each(readCases('shapes'))('%s %s with %s is %s', (shapeId, quantityId, filled, expected) => {
+  const form = solve(shapeId, quantityId, filled);
+  expect(form.result ? plain(numeral(form.result)) : 'refused').toBe(expected);
+  expect(messages(form)).toHaveLength(expected === 'refused' ? 1 : 0);
+});
+
+test.each([
+  ['circle', 'area', 'r=0', /^r: Must be greater than 0/],
+  ['circle', 'area', 'r=2e9', /^r: At most/],
+  ['circle', 'area', 'r=3m', /^r: Leave out letters/],
+  ['cylinder', 'volume', 'r=1e-60 h=1', /^r: So small/],
+  ['triangle', 'perimeter', 'a=10 b=2 c=1', /^a: Triangle inequality.*b \+ c/],
+  ['triangle', 'area', 'a=1 b=2 c=10 h=1', /^c: Triangle inequality/],
+  ['triangle', 'area', 'a=100 b=50 h=102.1', /^h: .*exceed a/],
+  ['rhombus', 'perimeter', 'a=5 h=x', /^h: That is not a number/],
+  ['trapezoid', 'perimeter', 'a=1 b=2 c=3 d=6', /^d: The sides/],
+])('%s %s with %s blames one field', (shapeId, quantityId, filled, message) => {
+  const form = solve(shapeId, quantityId, filled);
+  expect(messages(form)).toEqual([expect.stringMatching(message)]);
+  expect(form.result).toBeNull();
+});
+
+test.each([
+  ['triangle', 'area', 'a=100 b=50 h=102', '2550'],
+  ['triangle', 'area', 'a=1e9 b=1e-90 c=1e9', '5e-82'],
+  ['triangle', 'hypotenuse', 'a=3 b=4 c=100 h=x', '5'],
+])('%s %s with %s is %s', (shapeId, quantityId, filled, expected) => {
+  expect(plain(numeral(solve(shapeId, quantityId, filled).result))).toBe(expected);
+});
+
+test('an empty needed field gives no result and no message', () => {
+  const form = solve('rectangle', 'area', 'a=3');
+  expect([form.result, messages(form)]).toEqual([null, []]);
+});
+
+test('fields that the formula does not need are optional', () => {
+  const optional = (form) =>
+    form.fields.filter((field) => field.optional).map(({ letter }) => letter);
+  expect(optional(solve('trapezoid', 'area', ''))).toEqual(['b', 'd']);
+  expect(optional(solve('triangle', 'area', ''))).toEqual(['h']);
+  expect(optional(solve('triangle', 'area', 'h=2'))).toEqual(['a', 'c']);
+});
+
+test('a radius shows its diameter, and says when a mark was taken as decimal', () => {
+  const [radius] = solve('circle', 'area', 'r=1,250').fields;
+  expect(fieldNote(radius, 'en', t)).toBe('Read as the decimal 1.250\ndiameter 2.5');
+});
+
+test.each(SHAPE_IDS)('the drawing of the %s marks every dimension of its form', (shapeId) => {
+  const letters = solve(shapeId, undefined, '').fields.map(({ letter }) => letter);
+  expect(SHAPE_DRAWINGS[shapeId].marks.map(({ letter }) => letter)).toEqual(
+    expect.arrayContaining(letters),
+  );
+});
+
+test('scaling every length by k scales a length by k, an area by k² and a volume by k³', () => {
+  const POWERS = { area: 2, surface: 2, lateral: 2, volume: 3 };
+  const forms = SHAPE_IDS.flatMap((shapeId) =>
+    SHAPES[shapeId].quantities.map(({ id }) => [shapeId, id]),
+  );
+  const side = fc.integer({ min: 1000, max: 1999 });
+  const lengths = fc.record({
+    a: side,
+    b: side,
+    c: side,
+    d: side,
+    r: side,
+    h: fc.integer({ min: 1, max: 1000 }),
+  });
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...forms),
+      lengths,
+      fc.integer({ min: 2, max: 999 }),
+      fc.boolean(),
+      ([shapeId, id], millimetres, k, byHeron) => {
+        const used = Object.entries(millimetres).filter(
+          ([letter]) => !(byHeron && shapeId === 'triangle' && letter === 'h'),
+        );
+        const at = (scale) =>
+          solve(
+            shapeId,
+            id,
+            used.map(([letter, length]) => `${letter}=${length * scale}e-3`).join(' '),
+          ).result;
+        expect(numeral(at(k), 30)).toBe(numeral(at(1).times(k ** (POWERS[id] ?? 1)), 30));
+      },
+    ),
+  );
+});
+
+test('Heron agrees with base and height on right triangles', () => {
+  const whole = fc.integer({ min: 1, max: 9999 });
+  fc.assert(
+    fc.property(whole, whole, (n, step) => {
+      const m = n + step;
+      const [a, b, c] = [m * m - n * n, 2 * m * n, m * m + n * n].map((length) => `${length}e-3`);
+      const area = (filled) => numeral(solve('triangle', 'area', filled).result, 30);
+      expect(area(`a=${a} b=${b} c=${c}`)).toBe(area(`b=${b} h=${a}`));
+    }),
+  );
+});

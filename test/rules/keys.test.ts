@@ -1,0 +1,96 @@
+import { numeral } from '@/lib/engine/numerals';
+import { hasSubtotal, shownNumeral, subtotalOf } from '@/lib/engine/readout';
+import { calculate, expressionLine, readCases, start } from './support';
+
+test.each(readCases('keys'))('%s shows %s: %s', async (script, expected, _rule) => {
+  expect((await start()).press(script)).toBe(expected);
+});
+
+test.each([
+  ['SIGN', '-0'],
+  ['SIGN SIGN', '0'],
+  ['SIGN BACK', '0'],
+  ['SIGN =', '0'],
+  ['SIGN .5', '-0.5'],
+  ['- 5 BACK', '-0'],
+  ['- - 5', '-5'],
+  ['- + 5 =', '5'],
+  ['0 SIGN +', '0'],
+  ['0 SIGN SQRT', '0'],
+  ['12 SIGN 3', '-123'],
+  ['* 5 =', '0'],
+  ['6 * - =', '6'],
+  ['PI 2', '2'],
+  ['PI .', '0.'],
+  ['2 + 2 = VAT =', '1.19'],
+  ['200 + 10 % SIGN =', '180'],
+  ['200 + 10 % SQRT SQR % =', '220'],
+  ['200 - 10 %', '20'],
+  ['200 + 10 % * BACK BACK 5 =', '205'],
+  ['2 + 3 * + 10 % =', '5.5'],
+  ['0.000000000001 +', '0.000000000001'],
+  ['999999999999999 + 0.9 =', '1000000000000000'],
+  ['999999999999999 + 2 =', '1e15'],
+  ['123456789012345.', '123456789012345'],
+])('%s shows %s', async (script, expected) => {
+  expect((await start()).press(script)).toBe(expected);
+});
+
+test.each([
+  ['', ''],
+  ['100 * VAT', '100 × VAT'],
+  ['100 * VAT =', '100 × VAT ='],
+  ['100 * - VAT', '100 × −VAT'],
+  ['100 * VAT SIGN SIGN', '100 × VAT'],
+  ['2 / 3 =', '2 ÷ 3 ≈'],
+  ['1 / 3 * 3 =', '1 ÷ 3 × 3 ='],
+  ['5. + 2.50', '5 + 2.50'],
+  ['6 + =', '6 ='],
+  ['200 + 10 % + 5', '200 + 10% + 5'],
+  ['12 + 8 + 23 %', '(12 + 8) + 23%'],
+  ['12 + 8 + 23 % BACK', '12 + 8 +'],
+  ['28.12 + 10 % * 24.9', '(28.12 + 10%) × 24.9'],
+  ['1 + 2 + 3 % * 4 - 5 % =', '(((1 + 2) + 3%) × 4) − 5% ='],
+  ['9 SQRT + 2 SQR * 50 %', '√9 + 2² × 50%'],
+  ['- 9 SQR', '(−9)²'],
+  ['65536 SQRT SQRT SQRT SQRT', '√4'],
+  ['4 + 5 / 0 +', '4 + 5 ÷ 0'],
+  ['1 + 9 SIGN SQRT', '1 + √(−9)'],
+])('the expression line of "%s" is "%s"', async (script, expected) => {
+  const app = await start();
+  app.press(script);
+  expect(expressionLine(app.state().calculation)).toBe(expected);
+});
+
+test.each([
+  ['12', null],
+  ['12 +', null],
+  ['12 + 3', '15'],
+  ['12 + 3 *', '15'],
+  ['12 + 3 * -', '15'],
+  ['200 + 10 %', '220'],
+  ['5 / 0', null],
+  ['12 + 3 =', null],
+])('the subtotal of %s is %s', (script, expected) => {
+  const calculation = calculate(script);
+  const subtotal = hasSubtotal(calculation) ? subtotalOf(calculation) : null;
+  expect(subtotal && numeral(subtotal)).toBe(expected);
+});
+
+test('only whole digits are grouped', () => {
+  expect(shownNumeral(calculate('- 1234567.12345'))).toBe('−1\u00a0234\u00a0567.12345');
+});
+
+test('a sum overflows only once its last term is complete', () => {
+  const huge = '1000000000000 SQR SQR SQR * 9000';
+  expect(calculate(`${huge} + ${huge} * 0.1 =`).phase).toBe('finished');
+  expect(calculate(`${huge} + ${huge} +`).fault).toBe('overflow');
+});
+
+test('operand 1,001 is refused with a message, and the thousand are kept', async () => {
+  const app = await start();
+  app.press(`${'2 + '.repeat(1000)}75 VAT`);
+  expect(app.state().message).toEqual({ code: 'calculationFull' });
+  expect(app.press('=')).toBe('2000');
+  expect(app.press('+ 75 =')).toBe('2075');
+});

@@ -1,0 +1,116 @@
+import * as fc from 'fast-check';
+import { FIRST_PLACEMENTS, swapInto } from '@/lib/keypad/placements';
+import formatOne from '../fixtures/format-1.json';
+import { createRecordingDevice } from '../stand-ins/recording-device';
+import { numberKey } from '../stored-data';
+import { settle, start } from './support';
+
+describe('after reads that throw', () => {
+  let app, storage;
+
+  beforeEach(async () => {
+    const device = createRecordingDevice({ stored: formatOne });
+    storage = device.storage;
+    storage.failRead = () => true;
+    app = await start(device);
+  });
+
+  const recover = () => (storage.failRead = () => false);
+
+  test('the app runs on defaults with the notice, and writes nothing while they still throw', async () => {
+    expect(app.state().storageNotice).toBe(true);
+    app.actions.saveProgKey({ slot: 1, ...numberKey('7') });
+    app.actions.changeSettings({ sound: false });
+    expect(app.press('6 * VAT =')).toBe('42');
+    await settle();
+    expect(storage.attempts).toEqual([]);
+  });
+
+  test('keys saved meanwhile are laid over the stored ones, which come back', async () => {
+    app.actions.saveProgKey({ slot: 1, ...numberKey('7') });
+    await settle();
+    recover();
+    app.actions.saveProgKey({ slot: 7, ...numberKey('8') });
+    await settle();
+    const stored = storage.json('progKeys');
+    expect([stored[1].value, stored[7].value]).toEqual(['7', '8']);
+    expect([stored[0], ...stored.slice(2, 7)]).toEqual([
+      formatOne.progKeys[0],
+      ...formatOne.progKeys.slice(2, 7),
+    ]);
+    expect(app.state().progKeys[0].label).toBe('DPH');
+  });
+
+  test('a changed setting leaves the other stored settings', async () => {
+    recover();
+    app.actions.changeSettings({ displaySize: 'small' });
+    await settle();
+    expect(storage.json('settings')).toEqual({ ...formatOne.settings, displaySize: 'small' });
+  });
+
+  test('a swap joins the stored layout without doubling a position', async () => {
+    recover();
+    app.actions.savePlacements(swapInto(FIRST_PLACEMENTS, 'd7', 5));
+    const { basePlacements, storageNotice } = (await app.restart()).state();
+    const positionOf = (keyId) =>
+      basePlacements.find((placement) => placement.keyId === keyId).position;
+    expect([storageNotice, ...['d8', 'd7', 'd9'].map(positionOf)]).toEqual([false, 4, 5, 6]);
+    expect(basePlacements.map(({ colorIndex }) => colorIndex)).toEqual(
+      formatOne.basePlacements.map(({ colorIndex }) => colorIndex),
+    );
+  });
+
+  test('a new result joins the stored ones, and the old entry does not come back over it', async () => {
+    recover();
+    app.press('6 * 7 = C');
+    await settle();
+    expect(storage.json('recentResults').slice(1)).toEqual(formatOne.recentResults);
+    expect(app.result()).toBe('0');
+  });
+});
+
+test.each([
+  [1, { kind: 'typed', text: '5' }],
+  [2, null],
+])('a write that fails %i time(s) is tried twice in all', async (failures, expected) => {
+  const app = await start();
+  const { storage } = app.device;
+  await settle();
+  storage.attempts.length = 0;
+  storage.failWrite = () => storage.attempts.length <= failures;
+  expect(app.press('5')).toBe('5');
+  await settle();
+  expect([storage.attempts.length, storage.json('calcEntry')]).toEqual([2, expected]);
+  app.press('6');
+  await settle();
+  expect(storage.json('calcEntry').text).toBe('56');
+});
+
+test('whichever writes fail or lag, an older state never lands over a newer one', async () => {
+  const events = fc.array(fc.constantFrom('change', 'change', 'succeed', 'fail'), {
+    minLength: 5,
+    maxLength: 30,
+  });
+  await fc.assert(
+    fc.asyncProperty(events, async (script) => {
+      const app = await start();
+      const { storage } = app.device;
+      await settle();
+      const inFlight = [];
+      storage.delayWrite = () => new Promise((land) => inFlight.push(land));
+      let [version, landed] = [0, 0];
+      for (const event of [...script, 'change', 'succeed', 'succeed']) {
+        storage.failWrite = () => event === 'fail';
+        if (event === 'change')
+          app.actions.saveProgKey({ slot: 7, ...numberKey(String(++version)) });
+        else inFlight.pop()?.();
+        await settle();
+        const stored = Number(storage.json('progKeys')[7].value);
+        expect(stored).toBeGreaterThanOrEqual(landed);
+        expect(inFlight.length).toBeLessThanOrEqual(1);
+        landed = stored;
+      }
+      expect(landed).toBe(version);
+    }),
+  );
+});

@@ -1,0 +1,80 @@
+import formatOne from '../fixtures/format-1.json';
+import { createRecordingDevice } from '../stand-ins/recording-device';
+import { functionKey, memKey, numberKey, storedKeys, storedSettings } from '../stored-data';
+import { settle, start, startWithStored } from './support';
+
+test('format 1 opens whole, and is written back the same', async () => {
+  const app = await startWithStored(formatOne);
+  const state = app.state();
+  expect(state.storageNotice).toBe(false);
+  expect(formatOne.progKeys).toMatchObject(state.progKeys);
+  expect(state).toMatchObject({
+    basePlacements: formatOne.basePlacements,
+    settings: formatOne.settings,
+    recentResults: formatOne.recentResults,
+  });
+  expect(app.result()).toBe('-12.50');
+
+  app.device.storage.texts.clear();
+  app.store.setState({
+    ...structuredClone({ ...state, calculation: null }),
+    calculation: { ...state.calculation },
+  });
+  await settle();
+  for (const [key, json] of Object.entries(formatOne))
+    expect(app.device.storage.json(key)).toEqual(json);
+});
+
+test('a fresh install has eight Empty keys and no notice, and keeps its first language', async () => {
+  const app = await start(createRecordingDevice({ language: 'sk' }));
+  expect(app.state().progKeys.map(({ type }) => type)).toEqual(Array(8).fill('empty'));
+  expect(app.state().storageNotice).toBe(false);
+  app.device.language = () => 'en';
+  expect((await app.restart()).state().settings).toEqual(storedSettings({ language: 'sk' }));
+});
+
+test('a change writes its own key, in the documented form, and no other', async () => {
+  const app = await startWithStored({ settings: storedSettings() });
+  const keys = [numberKey('1.19', 'VAT', 6), functionKey('pi'), memKey()];
+  keys.forEach((key, slot) => app.actions.saveProgKey({ slot, ...key }));
+  await settle();
+  expect(app.device.storage.json('progKeys')).toEqual(storedKeys(...keys));
+  expect(app.device.storage.attempts).toEqual(['progKeys']);
+});
+
+test.each([
+  ['7 + 12.50', '12.50', '3', '12.503'],
+  ['5.', '5.', '5', '5.5'],
+  ['12 +', '12', '3', '3'],
+  ['200 + 10 %', '20', '=', '20'],
+  ['200 / 7 =', '28.5714285714', '* 7 - 200 =', '0'],
+  ['PI', '3.14159265358979', 'BACK', '0'],
+  ['1234567890123 + 1 =', '1234567890120', '- 1234567890123 =', '1'],
+  ['999999999999999 SQR', '1e30', 'SQRT - 999999999999999 =', '0'],
+  ['1 / 4000000000 =', '2.5e-10', '* 4000000000 =', '1'],
+  ['5 / 0 =', '0', '+ 1 =', '1'],
+  ['5 C', '0', '1', '1'],
+])(
+  'after "%s" a restart shows %s, and "%s" then gives %s',
+  async (before, restored, after, expected) => {
+    const first = await start();
+    for (const key of before.split(' ')) {
+      first.press(key);
+      await settle();
+    }
+    const app = await first.restart();
+    expect([app.result(), app.state().storageNotice]).toEqual([restored, false]);
+    expect(app.press(after)).toBe(expected);
+  },
+);
+
+test('Reset keypad restores places and colours, and keeps all else', async () => {
+  const app = await startWithStored(formatOne);
+  app.actions.resetKeypad();
+  const { basePlacements, settings } = (await app.restart()).state();
+  expect(basePlacements).toEqual((await start()).state().basePlacements);
+  expect(settings).toEqual(formatOne.settings);
+  expect(app.device.storage.json('progKeys')).toEqual(
+    formatOne.progKeys.map((key) => ({ ...key, colorIndex: 0 })),
+  );
+});
