@@ -68,3 +68,4 @@ export const WIDEST_PAGE = 560;
 /** Beyond this, system text would leave no room for the controls beside it. */
 export const LARGEST_TEXT_SCALE = 1.6;
 export const PRESSED_OPACITY = 0.6;
+export const UNSEEN_FILL = '#80808001';

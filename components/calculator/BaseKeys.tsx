@@ -1,10 +1,10 @@
 import { memo, type ReactNode, useCallback } from 'react';
-import { View } from 'react-native';
+import { type BlockProps, KeyBlock } from '@/components/keypad/KeyBlock';
 import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
 import { useApp, useAppState } from '@/context/app';
 import { useWording } from '@/context/wording';
 import { BASE_KEY_COMMANDS } from '@/lib/keypad/base-keys';
-import { type Grid, gridSize } from '@/lib/keypad/grid';
+import type { Grid } from '@/lib/keypad/grid';
 import { baseKeyName } from '@/lib/keypad/key-legends';
 import { inGridOrder, type Placement } from '@/lib/keypad/placements';
 import { TouchKey } from './TouchKey';
@@ -33,13 +33,13 @@ const BaseKey = memo(function BaseKey({
   );
 });
 
-export function BaseKeys({ grid }: { grid: Grid }): ReactNode {
+export function BaseKeys({ grid, scrolls }: BlockProps): ReactNode {
   const placements = useAppState((state) => state.basePlacements);
   return (
-    <View style={gridSize(grid)}>
+    <KeyBlock grid={grid} scrolls={scrolls}>
       {inGridOrder(placements).map((placement) => (
         <BaseKey key={placement.keyId} placement={placement} grid={grid} />
       ))}
-    </View>
+    </KeyBlock>
   );
 }

@@ -19,22 +19,22 @@ const LONGEST_PRESS_MS = 600_000;
  */
 export function KeyCell({ target, testID, ...view }: KeyCellProps): ReactNode {
   const { presses } = useApp();
-  const gesture = useMemo(() => {
-    const down = (finger: { absoluteX: number; absoluteY: number }): void =>
-      presses.down(target, { x: finger.absoluteX, y: finger.absoluteY });
-    return Gesture.Tap()
-      .runOnJS(true)
-      .withTestId(testID)
-      .maxDuration(LONGEST_PRESS_MS)
-      .onBegin((finger) => down(finger))
-      .onTouchesDown(({ numberOfTouches, changedTouches }) => {
-        // A second thumb on the same key, as in 100, joins the gesture instead of beginning one.
-        if (numberOfTouches > changedTouches.length) changedTouches.forEach(down);
-      })
-      .onFinalize((_event, wasLifted) =>
-        wasLifted ? presses.release(target) : presses.cancel(target),
-      );
-  }, [presses, target, testID]);
+  const gesture = useMemo(
+    () =>
+      Gesture.Tap()
+        .runOnJS(true)
+        .withTestId(testID)
+        .maxDuration(LONGEST_PRESS_MS)
+        .onBegin(() => presses.down(target))
+        .onTouchesDown(({ numberOfTouches, changedTouches }) => {
+          // A second thumb on the same key, as in 100, joins the gesture instead of beginning one.
+          if (numberOfTouches > changedTouches.length) presses.down(target);
+        })
+        .onFinalize((_event, wasLifted) =>
+          wasLifted ? presses.release(target) : presses.cancel(target),
+        ),
+    [presses, target, testID],
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View {...view} />

@@ -16,7 +16,7 @@ export function KeyCell({ target, style, children }: KeyCellProps): ReactNode {
     if (pointer.button !== 0) return;
     // A finger stays captured by what it first touched, and so would never leave the key.
     if (element instanceof Element) element.releasePointerCapture(pointer.pointerId);
-    presses.down(target, { x: pointer.pageX, y: pointer.pageY });
+    presses.down(target);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,

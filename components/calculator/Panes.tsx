@@ -30,14 +30,14 @@ export const Panes = memo(function Panes(): ReactNode {
         <Display size={display} margin={gap / 2} />
         <Reachable scrolls={scrolls}>
           <ShapeRow width={gridSize(progGrid).width} gap={gap} bleed={shapeRowBleed} />
-          <ProgKeys grid={progGrid} />
-          {!twoPanes && <BaseKeys grid={baseGrid} />}
+          <ProgKeys grid={progGrid} scrolls={scrolls} />
+          {!twoPanes && <BaseKeys grid={baseGrid} scrolls={scrolls} />}
         </Reachable>
       </View>
       {twoPanes && (
         <View style={styles.pane}>
           <Reachable scrolls={scrolls}>
-            <BaseKeys grid={baseGrid} />
+            <BaseKeys grid={baseGrid} scrolls={scrolls} />
           </Reachable>
         </View>
       )}

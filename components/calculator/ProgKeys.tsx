@@ -1,9 +1,9 @@
 import { memo, type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { type BlockProps, KeyBlock } from '@/components/keypad/KeyBlock';
 import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
 import { useApp, useAppState } from '@/context/app';
 import { useWording } from '@/context/wording';
-import { type Grid, gridSize } from '@/lib/keypad/grid';
+import type { Grid } from '@/lib/keypad/grid';
 import { progKeyName } from '@/lib/keypad/key-legends';
 import type { ProgKey } from '@/lib/keypad/prog-keys';
 import { Shake } from './Shake';
@@ -43,13 +43,13 @@ const ProgrammableKey = memo(function ProgrammableKey({
   );
 });
 
-export function ProgKeys({ grid }: { grid: Grid }): ReactNode {
+export function ProgKeys({ grid, scrolls }: BlockProps): ReactNode {
   const progKeys = useAppState((state) => state.progKeys);
   return (
-    <View style={gridSize(grid)}>
+    <KeyBlock grid={grid} scrolls={scrolls}>
       {progKeys.map((progKey) => (
         <ProgrammableKey key={progKey.slot} progKey={progKey} grid={grid} />
       ))}
-    </View>
+    </KeyBlock>
   );
 }

@@ -1,5 +1,5 @@
-import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { assistiveProps } from '@/components/keypad/assistive-props';
 import type { CapProps } from '@/components/keypad/KeyCap';
 import { useApp } from '@/context/app';
@@ -8,7 +8,7 @@ import { capSize, cellAt, type Grid } from '@/lib/keypad/grid';
 import type { PressTarget } from '@/lib/keypad/press-tracker';
 import { KeyCell } from './KeyCell';
 import { MirrorTurn } from './MirrorTurn';
-import { showPressed } from './show-pressed';
+import { createPressedLook } from './pressed-look';
 
 type Props = {
   position: number;
@@ -33,14 +33,14 @@ export function TouchKey({
 }: Props): ReactNode {
   const { presses } = useApp();
   const { t } = useWording();
-  const cap = useRef<View>(null);
+  const [look] = useState(createPressedLook);
   const target = useMemo(
     (): PressTarget => ({
       onTap,
       onHold,
-      showPressed: (pressed) => showPressed(cap.current, pressed),
+      showPressed: look.show,
     }),
-    [onTap, onHold],
+    [onTap, onHold, look],
   );
   const cell = cellAt(position, grid);
   const assistive = assistiveProps(
@@ -51,7 +51,7 @@ export function TouchKey({
     },
     t,
   );
-  const drawn = children({ ...assistive, testID, ref: cap, size: capSize(cell, grid) });
+  const drawn = children({ ...assistive, testID, ref: look.attach, size: capSize(cell, grid) });
 
   // Most starts never change hands, and so do not pay for twenty-seven animated views.
   const [hand, setHand] = useState<boolean | 'changed'>(grid.mirrored);

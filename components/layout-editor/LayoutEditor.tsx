@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { KeyBlock } from '@/components/keypad/KeyBlock';
 import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
 import { leavePage } from '@/components/ui/leave-page';
 import { HEADER_HEIGHT, PageFrame } from '@/components/ui/PageFrame';
@@ -85,7 +86,7 @@ export function LayoutEditor(): ReactNode {
         <View style={[styles.hints, twoPanes && styles.hintsPane]}>
           <LayoutHints swapping={swapping} />
         </View>
-        <View style={[styles.keys, gridSize(grid)]}>
+        <KeyBlock grid={grid}>
           {draft.map((placement) => (
             <MovableKey
               key={placement.keyId}
@@ -97,7 +98,7 @@ export function LayoutEditor(): ReactNode {
               onDrop={swap}
             />
           ))}
-        </View>
+        </KeyBlock>
       </ScrollView>
     </PageFrame>
   );
@@ -113,5 +114,4 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', paddingTop: GAP.small },
   hints: { padding: GAP.large, paddingBottom: GAP.small },
   hintsPane: { flex: 1, paddingTop: GAP.tiny },
-  keys: { alignSelf: 'center' },
 });

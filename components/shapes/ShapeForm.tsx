@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDoubleTapShield } from '@/components/ui/DoubleTapShield';
 import { FormScroller } from '@/components/ui/FormScroller';
 import { IconTile } from '@/components/ui/IconTile';
 import { leavePage } from '@/components/ui/leave-page';
@@ -36,6 +37,7 @@ export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
   const [texts, setTexts] = useState<FieldTexts>({});
   const [focused, setFocused] = useState<Letter | null>(null);
   const hasSent = useRef(false);
+  useDoubleTapShield();
 
   const { fields, formula, result } = solveForm(shapeId, quantity, texts, language);
   const figureId = quantity.figure?.id ?? SHAPES[shapeId].figureId ?? shapeId;

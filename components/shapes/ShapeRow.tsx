@@ -28,6 +28,7 @@ export function ShapeRow({ width, gap, bleed }: Props): ReactNode {
       ref={scroller}
       testID="shapes"
       horizontal
+      scrollEnabled={!isBlocked}
       showsHorizontalScrollIndicator={false}
       style={[styles.row, { width: width + 2 * bleed }, isBlocked && styles.dimmed]}
       contentContainerStyle={{ paddingHorizontal: bleed }}

@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TYPEFACE } from '@/constants/tokens';
 import { useColours, useScheme } from '@/context/appearance';
 import { useWording } from '@/context/wording';
+import { DoubleTapShield } from './DoubleTapShield';
 import { ShapeIcon } from './ShapeIcon';
 
 // A browser needs no root for gestures, and so starts without gesture-handler.
@@ -44,7 +45,7 @@ export function AppWindow({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureRoot>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <DoubleTapShield>{children}</DoubleTapShield>
     </GestureRoot>
   );
 }

@@ -6,7 +6,7 @@ import { CORNER, GAP, WIDEST_PAGE } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { DialogRegion } from './DialogRegion';
-import { KeypadCover } from './KeypadCover';
+import { AboveKeyboard } from './AboveKeyboard';
 import { useMeasuredSize } from './use-measured-size';
 
 type Props = PropsWithChildren<{ title: string; onDismiss: () => void }>;
@@ -25,7 +25,7 @@ export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
     paddingBottom: GAP.medium + Math.max(0, insets.bottom - keyboardHeight),
   };
   return (
-    <KeypadCover onLayout={onLayout}>
+    <AboveKeyboard onLayout={onLayout}>
       <Modal
         visible
         testID="sheet"
@@ -38,7 +38,7 @@ export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
           {children}
         </DialogRegion>
       </Modal>
-    </KeypadCover>
+    </AboveKeyboard>
   );
 }
 

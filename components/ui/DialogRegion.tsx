@@ -7,11 +7,13 @@ import {
   useState,
 } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { useDoubleTapShield } from './DoubleTapShield';
 
 type Props = ViewProps & { title: string; onDismiss: () => void };
 
 /** What Paper's Modal lacks in a browser: a dialog's role, Escape, and focus moved in and back. */
 export function DialogRegion({ title, onDismiss, style, ...props }: Props): ReactNode {
+  useDoubleTapShield();
   const region = useRef<View>(null);
   const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
   const dismissOnEscape = useEffectEvent((event: KeyboardEvent) => {

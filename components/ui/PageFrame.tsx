@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GAP, TOUCH_SIZE, WIDEST_PAGE } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
-import { KeypadCover } from './KeypadCover';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Underlay } from './Underlay';
 import { useMeasuredSize } from './use-measured-size';
 import { Words } from './Words';
@@ -37,7 +37,7 @@ export function PageFrame({
   return (
     <View style={styles.page}>
       <View style={styles.glow} />
-      <KeypadCover onLayout={onLayout}>
+      <AboveKeyboard onLayout={onLayout}>
         <Underlay covered={Boolean(overlay)} style={styles.fill}>
           <SafeAreaView
             edges={['top', 'left', 'right']}
@@ -63,7 +63,7 @@ export function PageFrame({
             <View style={[styles.column, styles.fill, { maxWidth }]}>{children}</View>
           </SafeAreaView>
         </Underlay>
-      </KeypadCover>
+      </AboveKeyboard>
       {overlay}
     </View>
   );
@@ -78,7 +78,7 @@ const useStyles = colouredStyles((colours) => ({
     position: 'absolute',
     right: 0,
     width: 176,
-    height: 190,
+    height: 164,
     borderBottomLeftRadius: 140,
     backgroundColor: colours.glow,
   },

@@ -5,7 +5,7 @@ import { CORNER, GAP } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { DialogRegion } from './DialogRegion';
-import { KeypadCover } from './KeypadCover';
+import { AboveKeyboard } from './AboveKeyboard';
 import { TextButton } from './TextButton';
 import { useSafeSize } from './use-safe-size';
 import { Words } from './Words';
@@ -21,7 +21,7 @@ export function Question({ title, body, answers, onClose }: Props): ReactNode {
   const { t } = useWording();
   const { width, height } = useSafeSize();
   return (
-    <KeypadCover>
+    <AboveKeyboard>
       <Dialog
         visible
         onDismiss={onClose}
@@ -61,7 +61,7 @@ export function Question({ title, body, answers, onClose }: Props): ReactNode {
           </View>
         </DialogRegion>
       </Dialog>
-    </KeypadCover>
+    </AboveKeyboard>
   );
 }
 

@@ -48,7 +48,6 @@ export const en = {
     press: 'Press',
     edit: 'Edit key',
     numbered: 'Key %{number}',
-    memory: 'Memory',
     memoryEmpty: 'Memory is empty',
   },
   keyType: { empty: 'Empty', number: 'Number', function: 'Function', mem: 'MEM' },

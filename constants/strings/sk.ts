@@ -51,7 +51,6 @@ export const sk: Strings = {
     press: 'Stlačiť',
     edit: 'Upraviť tlačidlo',
     numbered: 'Tlačidlo %{number}',
-    memory: 'Pamäť',
     memoryEmpty: 'Pamäť je prázdna',
   },
   keyType: { empty: 'Prázdne', number: 'Číslo', function: 'Funkcia', mem: 'MEM' },

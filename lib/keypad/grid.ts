@@ -9,8 +9,8 @@ export type Grid = {
   gap: number;
   mirrored: boolean;
 };
-export type Point = { x: number; y: number };
-export type Cell = { left: number; top: number; width: number; height: number };
+type Point = { x: number; y: number };
+type Cell = { left: number; top: number; width: number; height: number };
 
 export const KEYS_PER_ROW = 4;
 export const PROG_ROWS = 2;

@@ -67,7 +67,7 @@ function spokenContent(key: ProgKey, language: Language, t: Translate): (string 
     case 'function':
       return [t(`operation.${key.op}`)];
     case 'mem':
-      return [t(detail ? 'key.memory' : 'key.memoryEmpty'), detail];
+      return [title, detail ?? t('key.memoryEmpty')];
     case 'number':
       return [title, detail];
   }

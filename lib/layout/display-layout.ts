@@ -2,7 +2,7 @@
 import type { DisplaySize } from '@/lib/settings';
 import type { Size } from './calculator-layout';
 
-export type DisplayLayout = {
+type DisplayLayout = {
   /** Too short for a row of buttons: they flank the expression line instead. */
   compact: boolean;
   /** The margin around the buttons. */

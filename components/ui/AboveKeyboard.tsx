@@ -1,30 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  type GestureResponderEvent,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  type ViewProps,
-} from 'react-native';
-import { useApp } from '@/context/app';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { PaperTheme } from './PaperTheme';
 
 /** The ground of every page, sheet and dialog: it fills the window above the on-screen keyboard. */
-export function KeypadCover({
+export function AboveKeyboard({
   children,
   onLayout,
 }: PropsWithChildren<Pick<ViewProps, 'onLayout'>>): ReactNode {
-  const { presses } = useApp();
-
-  function noteTouch({ nativeEvent }: GestureResponderEvent): false {
-    presses.touchedAbove({ x: nativeEvent.pageX, y: nativeEvent.pageY });
-    return false;
-  }
-
   return (
     // Android too needs the padding: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View style={styles.room} onLayout={onLayout} onStartShouldSetResponderCapture={noteTouch}>
+      <View style={styles.room} onLayout={onLayout}>
         <PaperTheme>{children}</PaperTheme>
       </View>
     </KeyboardAvoidingView>
