@@ -19,12 +19,16 @@ export class Phone {
     return Object.assign(new Phone(), { page, url, cdp: await page.context().newCDPSession(page) });
   }
 
-  async open(stored = {}, path = '/') {
+  async seed(stored) {
     await this.page.addInitScript((entries) => {
       if (sessionStorage.seeded) return;
       sessionStorage.seeded = true;
       for (const [key, text] of entries) localStorage.setItem(key, text);
     }, asStoredTexts(stored));
+  }
+
+  async open(stored = {}, path = '/') {
+    await this.seed(stored);
     await this.page.goto(this.url + path);
     await this.ready();
   }

@@ -1,0 +1,100 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { AppProvider } from '@/context/AppProvider';
+import { HOLD_MS } from '@/lib/keypad/press-tracker';
+import { keyTestIds } from '../key-script';
+import { createRecordingDevice } from '../stand-ins/recording-device';
+
+export const get = (testId) => screen.getByTestId(testId, { includeHiddenElements: true });
+export const find = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
+export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function openApp({ path = '/', device = undefined, ...options } = {}) {
+  device ??= createRecordingDevice(options);
+  renderRouter('./app', {
+    initialUrl: path,
+    wrapper: ({ children }) => <AppProvider device={device}>{children}</AppProvider>,
+  });
+  await wait();
+  await wait();
+  return device;
+}
+
+export async function restartApp(device) {
+  await wait();
+  screen.unmount();
+  await openApp({ device });
+}
+
+/** Sends what a key's native gesture would, one event at a time, so that fingers can overlap. */
+export function gestureEvent(testId, event) {
+  const { handlerTag } = getByGestureTestId(testId);
+  const name = 'oldState' in event ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
+  act(() => void DeviceEventEmitter.emit(name, { handlerTag, ...event }));
+}
+
+export const fingerDown = (testId) =>
+  gestureEvent(testId, { oldState: State.UNDETERMINED, state: State.BEGAN });
+export const fingerOff = (testId) =>
+  gestureEvent(testId, { oldState: State.BEGAN, state: State.FAILED });
+
+export function fingerUp(testId) {
+  gestureEvent(testId, { oldState: State.BEGAN, state: State.ACTIVE });
+  gestureEvent(testId, { oldState: State.ACTIVE, state: State.END });
+}
+
+export async function hold(testId, ms = HOLD_MS) {
+  fingerDown(testId);
+  await wait(ms);
+  fingerUp(testId);
+  await wait();
+}
+
+export async function press(script) {
+  for (const testId of keyTestIds(script)) await hold(testId, 0);
+}
+
+export async function tap(...testIds) {
+  for (const testId of testIds) {
+    fireEvent.press(screen.getByTestId(testId));
+    await wait();
+  }
+}
+
+export async function flip(testId) {
+  fireEvent(get(testId), 'valueChange', !get(testId).props.value);
+  await wait();
+}
+
+export function fill(fields) {
+  for (const [testId, text] of Object.entries(fields)) fireEvent.changeText(get(testId), text);
+}
+
+export async function gesture(testId, events = []) {
+  await wait();
+  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+  await wait();
+}
+
+/** The cell of a key on the calculator, which stays mounted under the other screens. */
+export function cellOf(testId) {
+  for (let view = get(testId); ; view = view.parent) {
+    const cell = [view.props.style].flat().find((style) => style?.left !== undefined);
+    if (cell) return cell;
+  }
+}
+
+/** Drags a key in the Layout Editor by whole cells. */
+export function drag(keyId, columns, rows, ending = State.END) {
+  const { width, height } = cellOf('key-d5');
+  const moved = { translationX: columns * width, translationY: rows * height };
+  const held = { x: width / 2, y: height / 2, translationX: 0, translationY: 0 };
+  return gesture(`drag-${keyId}`, [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, ...held },
+    moved,
+    { state: ending, ...moved },
+  ]);
+}

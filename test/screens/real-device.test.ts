@@ -1,0 +1,38 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
+import { realDevice } from '@/lib/device/real-device';
+
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'sk' }, { languageCode: 'en' }],
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: jest.fn(() => ({ isLoaded: false, seekTo: jest.fn(), play: jest.fn() })),
+}));
+
+test('a haptic uses the call that needs no permission', async () => {
+  await realDevice.haptics.keyDown();
+  const calls = [performAndroidHapticsAsync.mock.calls, impactAsync.mock.calls];
+  expect(calls).toEqual(Platform.OS === 'android' ? [[['keyboard-tap']], []] : [[], [['light']]]);
+});
+
+test('clicks respect the silent switch, mix with music, and reuse their players', async () => {
+  for (let click = 0; click < 6; click++) await realDevice.sound.click();
+  expect(setAudioModeAsync.mock.calls).toEqual([
+    [{ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }],
+  ]);
+  expect(createAudioPlayer.mock.results.map(({ value }) => value.play.mock.calls.length)).toEqual([
+    2, 2, 2,
+  ]);
+});
+
+test('the language is the first that the phone lists', () => {
+  expect(realDevice.language()).toBe('sk');
+});
