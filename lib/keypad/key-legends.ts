@@ -65,7 +65,8 @@ function spokenContent(key: ProgKey, language: Language, t: Translate): (string 
     case 'empty':
       return [t('keyType.empty')];
     case 'function':
-      return [t(`operation.${key.op}`)];
+      // Voice control finds a key by the letters on it.
+      return [t(`operation.${key.op}`), /[xπ]/.test(title) ? title : null];
     case 'mem':
       return [title, detail ?? t('key.memoryEmpty')];
     case 'number':

@@ -73,10 +73,10 @@ test('the editor opens by a hold, a tap on an Empty key or a right click, and a 
     () => phone.get('prog-1').click({ delay: 800 }),
     () => phone.get('prog-2').click({ button: 'right' }),
   ];
-  for (const openEditor of ways) {
+  for (const [index, openEditor] of ways.entries()) {
     await openEditor();
     await phone.fill({ 'editor-value': '5' });
-    await phone.touchAt({ x: 195, y: 120 });
+    await phone.touchAt({ x: 100 + 50 * index, y: 120 });
     await expect(phone.get('editor-value')).toBeHidden();
   }
   await expect(phone.get('result')).toHaveText('0');
