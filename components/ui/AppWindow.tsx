@@ -1,7 +1,4 @@
 /** What surrounds every screen: fonts, splash, status bar and the window's own background. */
-import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -9,11 +6,10 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Fragment, type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { TYPEFACE } from '@/constants/tokens';
 import { useColours, useScheme } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { DoubleTapShield } from './DoubleTapShield';
-import { ShapeIcon } from './ShapeIcon';
+import { FONT_FILES } from './font-files';
 
 // A browser needs no root for gestures, and so starts without gesture-handler.
 const GestureRoot = Platform.OS === 'web' ? Fragment : GestureHandlerRootView;
@@ -22,12 +18,7 @@ export function AppWindow({ children }: PropsWithChildren): ReactNode {
   const scheme = useScheme();
   const { page } = useColours();
   const { language } = useWording();
-  const [hasFonts, fontFault] = useFonts({
-    [TYPEFACE.medium]: SpaceGrotesk_500Medium,
-    [TYPEFACE.bold]: SpaceGrotesk_700Bold,
-    ...Ionicons.font,
-    ...ShapeIcon.font,
-  });
+  const [hasFonts, fontFault] = useFonts(FONT_FILES);
   // A browser draws text again when its font arrives. A phone does not, so it waits.
   const isReady = Platform.OS === 'web' || hasFonts || fontFault !== null;
 
