@@ -19,6 +19,7 @@ export function Display({ size, margin }: { size: Size; margin: number }): React
   const setting = useAppState((state) => state.settings.displaySize);
   const { compact, inset, padding, lineWidth, expressionSize, resultSize, subtotalSize } =
     layOutDisplay(size, setting);
+  const isUnderPills = useAppState((state) => compact && state.clipboardOffered);
   const buttonsEnd = inset + TOUCH_SIZE;
   const flank = compact ? buttonsEnd + GAP.small - padding : 0;
   return (
@@ -33,7 +34,13 @@ export function Display({ size, margin }: { size: Size; margin: number }): React
         onTouchEnd={suppressClick}
         style={[styles.lines, { paddingHorizontal: padding, paddingVertical: inset }]}
       >
-        <View style={[styles.line, compact && { height: TOUCH_SIZE, marginHorizontal: flank }]}>
+        <View
+          style={[
+            styles.line,
+            compact && { height: TOUCH_SIZE, marginHorizontal: flank },
+            isUnderPills && styles.unseen,
+          ]}
+        >
           <ExpressionLine width={lineWidth - 2 * flank} size={expressionSize} />
         </View>
         <View style={[styles.line, compact ? styles.rest : { height: resultSize * 1.15 }]}>
@@ -59,5 +66,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   line: { justifyContent: 'center' },
+  unseen: { opacity: 0 },
   rest: { flex: 1 },
 });

@@ -1,49 +1,62 @@
-import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import { memo, type ReactNode, type RefObject, useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Field } from '@/components/ui/Field';
-import { useWording } from '@/context/wording';
-import { fieldLabel, fieldNote, fieldProblem } from '@/lib/geometry/field-wording';
-import type { FormField } from '@/lib/geometry/solve-form';
+import type { Letter } from '@/lib/geometry/dimensions';
 import { isUnfinished } from '@/lib/numbers/read-number';
 
-type Props = {
-  field: FormField;
+export type FieldEvents = {
+  onFocus: (letter: Letter | null) => void;
+  onType: (letter: Letter, text: string) => void;
+};
+
+type Props = FieldEvents & {
+  letter: Letter;
+  label: string;
+  text: string;
+  problem: string | null;
+  note: string | null;
   focused: boolean;
   autoFocus: boolean;
-  returnKeyType: 'next' | 'done';
-  inputRef: Ref<TextInput>;
-  onChangeText: (text: string) => void;
-  onFocusChange: (focused: boolean) => void;
-  onSubmitEditing: () => void;
+  inputRef?: RefObject<TextInput | null>;
+  nextInput?: RefObject<TextInput | null>;
 };
 
 const PAUSE_MS = 1200;
 
-export function DimensionField({ field, focused, onChangeText, ...input }: Props): ReactNode {
-  const { t, language } = useWording();
+export const DimensionField = memo(function DimensionField({
+  letter,
+  text,
+  problem,
+  focused,
+  nextInput,
+  onFocus,
+  onType,
+  ...field
+}: Props): ReactNode {
   const [hasPaused, setHasPaused] = useState(false);
   // Typing 0,5 passes through 0, which must not flash red.
-  const isMidWord = focused && field.problem !== null && isUnfinished(field.text);
+  const isMidNumber = focused && problem !== null && isUnfinished(text);
   useEffect(() => {
-    if (!isMidWord) return undefined;
+    if (!isMidNumber) return undefined;
     const pause = setTimeout(() => setHasPaused(true), PAUSE_MS);
     return () => clearTimeout(pause);
-  }, [isMidWord, field.text]);
+  }, [isMidNumber, text]);
 
   return (
     <Field
-      {...input}
-      label={fieldLabel(field, t)}
-      testID={`dim-${field.letter}`}
+      {...field}
+      testID={`dim-${letter}`}
       ground="page"
       inputMode="decimal"
-      value={field.text}
-      onChangeText={(text) => {
+      returnKeyType={nextInput ? 'next' : 'done'}
+      value={text}
+      problem={isMidNumber && !hasPaused ? null : problem}
+      onChangeText={(typed) => {
         setHasPaused(false);
-        onChangeText(text);
+        onType(letter, typed);
       }}
-      problem={isMidWord && !hasPaused ? null : fieldProblem(field, t)}
-      note={fieldNote(field, language, t)}
+      onFocusChange={(hasFocus) => onFocus(hasFocus ? letter : null)}
+      onSubmitEditing={() => nextInput?.current?.focus()}
     />
   );
-}
+});

@@ -1,35 +1,36 @@
-import { type ReactNode, useRef } from 'react';
+import { createRef, type ReactNode, useMemo } from 'react';
 import type { TextInput } from 'react-native';
 import { FieldRows } from '@/components/ui/Field';
+import { useWording } from '@/context/wording';
 import type { Letter } from '@/lib/geometry/dimensions';
+import { fieldLabel, fieldNote, fieldProblem } from '@/lib/geometry/field-wording';
 import type { FormField } from '@/lib/geometry/solve-form';
-import { DimensionField } from './DimensionField';
+import { DimensionField, type FieldEvents } from './DimensionField';
 
-type Props = {
-  fields: FormField[];
-  focused: Letter | null;
-  onFocus: (letter: Letter | null) => void;
-  onType: (letter: Letter, text: string) => void;
-};
+type Props = FieldEvents & { fields: FormField[]; focused: Letter | null };
 
 /** The form's fields. The first takes the focus, and Next moves it on. */
-export function DimensionFields({ fields, focused, onFocus, onType }: Props): ReactNode {
-  const inputs = useRef<(TextInput | null)[]>([]);
+export function DimensionFields({ fields, focused, ...events }: Props): ReactNode {
+  const { t, language } = useWording();
+  const inputs = useMemo(
+    () => Array.from({ length: fields.length }, () => createRef<TextInput>()),
+    [fields.length],
+  );
   return (
     <FieldRows>
       {fields.map((field, index) => (
         <DimensionField
           key={field.letter}
-          field={field}
+          {...events}
+          letter={field.letter}
+          label={fieldLabel(field, t)}
+          text={field.text}
+          problem={fieldProblem(field, t)}
+          note={fieldNote(field, language, t)}
           focused={field.letter === focused}
           autoFocus={index === 0}
-          returnKeyType={index < fields.length - 1 ? 'next' : 'done'}
-          inputRef={(input) => {
-            inputs.current[index] = input;
-          }}
-          onChangeText={(text) => onType(field.letter, text)}
-          onFocusChange={(hasFocus) => onFocus(hasFocus ? field.letter : null)}
-          onSubmitEditing={() => inputs.current[index + 1]?.focus()}
+          inputRef={inputs[index]}
+          nextInput={inputs[index + 1]}
         />
       ))}
     </FieldRows>

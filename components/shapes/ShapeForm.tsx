@@ -1,11 +1,10 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDoubleTapShield } from '@/components/ui/DoubleTapShield';
 import { FormScroller } from '@/components/ui/FormScroller';
 import { IconTile } from '@/components/ui/IconTile';
 import { leavePage } from '@/components/ui/leave-page';
 import { PageFrame } from '@/components/ui/PageFrame';
-import { Segments } from '@/components/ui/Segments';
 import { TextButton } from '@/components/ui/TextButton';
 import { useMeasuredSize } from '@/components/ui/use-measured-size';
 import { useSafeSize } from '@/components/ui/use-safe-size';
@@ -21,6 +20,7 @@ import { type FieldTexts, solveForm } from '@/lib/geometry/solve-form';
 import type { Letter } from '@/lib/geometry/dimensions';
 import { DimensionFields } from './DimensionFields';
 import { FormAnswer } from './FormAnswer';
+import { QuantitySelector } from './QuantitySelector';
 import { ShapeDiagram } from './ShapeDiagram';
 
 /** With less height than this, the answer leaves the scrolling body to stand beside Send. */
@@ -36,6 +36,10 @@ export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
   const [quantity, setQuantity] = useState(() => quantityOf(shapeId));
   const [texts, setTexts] = useState<FieldTexts>({});
   const [focused, setFocused] = useState<Letter | null>(null);
+  const onType = useCallback(
+    (letter: Letter, text: string) => setTexts((current) => ({ ...current, [letter]: text })),
+    [],
+  );
   const hasSent = useRef(false);
   useDoubleTapShield();
 
@@ -74,20 +78,8 @@ export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
             lit={focused}
             height={Math.max(90, Math.min(180, height * 0.22))}
           />
-          <Segments
-            name={t('form.quantity')}
-            choices={SHAPES[shapeId].quantities.map(({ id }) => id)}
-            chosen={quantity.id}
-            labelOf={(id) => t(`quantity.${id}`)}
-            onChoose={(id) => setQuantity(quantityOf(shapeId, id))}
-            testIDPrefix="quantity"
-          />
-          <DimensionFields
-            fields={fields}
-            focused={focused}
-            onFocus={setFocused}
-            onType={(letter, text) => setTexts((current) => ({ ...current, [letter]: text }))}
-          />
+          <QuantitySelector shapeId={shapeId} chosen={quantity} onChoose={setQuantity} />
+          <DimensionFields fields={fields} focused={focused} onFocus={setFocused} onType={onType} />
           {quantity.withHeight && (
             <Words kind="small" tone="quietInk">
               {t('form.heightShortcut')}

@@ -1,13 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, WIDEST_PAGE } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { DialogRegion } from './DialogRegion';
 import { AboveKeyboard } from './AboveKeyboard';
-import { useMeasuredSize } from './use-measured-size';
+import { useRoomAboveKeyboard } from './use-room-above-keyboard';
 
 type Props = PropsWithChildren<{ title: string; onDismiss: () => void }>;
 
@@ -15,14 +13,10 @@ type Props = PropsWithChildren<{ title: string; onDismiss: () => void }>;
 export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWording();
-  const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
-  const [room, onLayout] = useMeasuredSize();
-  const { height } = room ?? window;
-  const keyboardHeight = window.height - height;
+  const { height, insets, onLayout } = useRoomAboveKeyboard();
   const fit = {
     maxHeight: height - insets.top - GAP.small,
-    paddingBottom: GAP.medium + Math.max(0, insets.bottom - keyboardHeight),
+    paddingBottom: GAP.medium + insets.bottom,
   };
   return (
     <AboveKeyboard onLayout={onLayout}>

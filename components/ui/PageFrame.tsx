@@ -1,11 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { GAP, TOUCH_SIZE, WIDEST_PAGE } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Underlay } from './Underlay';
-import { useMeasuredSize } from './use-measured-size';
+import { useRoomAboveKeyboard } from './use-room-above-keyboard';
 import { Words } from './Words';
 
 type Props = PropsWithChildren<{
@@ -32,16 +31,20 @@ export function PageFrame({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const [room, onLayout] = useMeasuredSize();
-  const isCramped = room !== null && room.height < CRAMPED_HEIGHT;
+  const { height, insets, onLayout } = useRoomAboveKeyboard();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={styles.page}>
       <View style={styles.glow} />
       <AboveKeyboard onLayout={onLayout}>
         <Underlay covered={Boolean(overlay)} style={styles.fill}>
-          <SafeAreaView
-            edges={['top', 'left', 'right']}
-            style={[styles.bar, isCramped && styles.away]}
+          <View
+            style={[
+              styles.bar,
+              sides,
+              { paddingTop: insets.top },
+              height < CRAMPED_HEIGHT && styles.away,
+            ]}
           >
             <View style={[styles.column, styles.barContent, { maxWidth }]}>
               {leading}
@@ -58,10 +61,10 @@ export function PageFrame({
               </View>
               {trailing ?? <View style={styles.counterweight} />}
             </View>
-          </SafeAreaView>
-          <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
+          </View>
+          <View style={[styles.fill, sides, { paddingBottom: insets.bottom }]}>
             <View style={[styles.column, styles.fill, { maxWidth }]}>{children}</View>
-          </SafeAreaView>
+          </View>
         </Underlay>
       </AboveKeyboard>
       {overlay}
@@ -91,7 +94,8 @@ const useStyles = colouredStyles((colours) => ({
     paddingVertical: GAP.small,
   },
   heading: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -99,5 +103,6 @@ const useStyles = colouredStyles((colours) => ({
   },
   headingText: { flexShrink: 1, lineHeight: 21 },
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colours.accent },
-  counterweight: { width: TOUCH_SIZE },
+  // It centres the title, and gives way before a long one has to wrap.
+  counterweight: { width: TOUCH_SIZE, flexShrink: 100_000 },
 }));

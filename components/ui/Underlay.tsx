@@ -6,6 +6,7 @@ export function Underlay({ covered, ...props }: ViewProps & { covered: boolean }
   return (
     <View
       role="main"
+      collapsable={false}
       aria-hidden={covered}
       {...(Platform.OS === 'web' && { inert: covered })}
       {...props}

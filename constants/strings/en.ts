@@ -9,7 +9,7 @@ export const en = {
   },
   fault: { divZero: 'Cannot divide by zero', domain: 'Invalid input', overflow: 'Out of range' },
   message: {
-    storageNotice: 'Some saved data could not be read, so defaults stand in for it.',
+    storageNotice: 'Some saved data could not be read.',
     ok: 'OK',
     calculationFull: 'A calculation holds 1\u00a0000 numbers. Press = to go on.',
     copied: 'Copied',

@@ -5,14 +5,14 @@ export const sk: Strings = {
   common: { back: 'Späť', cancel: 'Zrušiť', close: 'Zavrieť', selected: '%{name}, vybraté' },
   display: {
     expression: 'Výpočet',
-    firstStartHint: 'Ťuknite na čiarkované tlačidlo a nastavte si ho',
+    firstStartHint: 'Nastavte si čiarkované tlačidlo',
     undo: 'Späť',
     copy: 'Kopírovať',
     paste: 'Prilepiť',
   },
   fault: { divZero: 'Nulou nemožno deliť', domain: 'Neplatný vstup', overflow: 'Mimo rozsahu' },
   message: {
-    storageNotice: 'Časť uložených údajov sa nedala načítať. Nahradili ju predvolené.',
+    storageNotice: 'Časť uložených údajov sa nedala načítať.',
     ok: 'OK',
     calculationFull: 'Výpočet pojme 1\u00a0000 čísel. Pokračujte stlačením =.',
     copied: 'Skopírované',
@@ -65,7 +65,7 @@ export const sk: Strings = {
     pi: 'Pí',
   },
   editor: {
-    hint: 'Podržaním ho kedykoľvek zmeníte',
+    hint: 'Podržaním ho vždy zmeníte',
     type: 'Typ tlačidla',
     value: 'Hodnota',
     label: 'Označenie (nepovinné)',

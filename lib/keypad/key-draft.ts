@@ -54,7 +54,7 @@ export function checkDraft(draft: KeyDraft, original: ProgKey, language: Languag
         draft.colorIndex !== original.colorIndex;
       if (onlyRecoloured) return holding({ type: 'empty' });
       return holding(
-        { type: 'number', value: reading.ok ? reading.written : '', label },
+        { type: 'number', value: reading.ok ? reading.written : '…', label },
         problem || labelTooLong ? { value: problem, labelTooLong } : null,
       );
     }

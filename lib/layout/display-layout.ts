@@ -30,14 +30,14 @@ export function layOutDisplay({ width, height }: Size, setting: DisplaySize): Di
   const padding = compact ? 14 : 20;
   const scale = Math.min(1.3, height / ROOMY_HEIGHT);
   const sizes = TYPE_SIZES[setting];
-  const expressionSize = Math.round(sizes.expression * Math.max(0.8, scale));
+  const expressionSize = Math.round(sizes.expression * Math.max(compact ? 0.8 : 0.9, scale));
   return {
     compact,
     inset: height < 200 ? 6 : 10,
     padding,
     lineWidth: width - 2 * padding,
     expressionSize,
-    resultSize: Math.max(sizes.least, Math.round(sizes.result * scale * Math.min(1, scale + 0.15))),
+    resultSize: Math.max(sizes.least, Math.round(sizes.result * scale)),
     subtotalSize: Math.round(expressionSize * 0.85),
   };
 }

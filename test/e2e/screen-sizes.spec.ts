@@ -66,6 +66,32 @@ for (const [width, height] of SIZES) {
   });
 }
 
+for (const [width, height, insets] of [
+  [390, 844, { top: 47, bottom: 34, left: 0, right: 0 }],
+  [844, 390, { top: 0, bottom: 21, left: 47, right: 47 }],
+]) {
+  test(`controls keep inside the safe area at ${width}×${height}`, async ({ phone, page }) => {
+    await page.setViewportSize({ width, height });
+    await phone.cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await phone.open();
+    const walk =
+      'key-eq open-recent back prog-0 editor-clear shape-circle form-send back open-settings rearrange place-eq colour-8 layout-cancel back';
+    for (const testId of walk.split(' ')) {
+      const control = phone.get(testId);
+      await control.scrollIntoViewIfNeeded();
+      const box = await control.boundingBox();
+      const margins = [
+        box.y - insets.top,
+        box.x - insets.left,
+        height - insets.bottom - box.y - box.height,
+        width - insets.right - box.x - box.width,
+      ];
+      expect(Math.min(...margins), testId).toBeGreaterThanOrEqual(0);
+      if (await control.isEnabled()) await control.tap();
+    }
+  });
+}
+
 test('in a split screen a finger scrolls the keys without pressing one', async ({
   phone,
   page,
