@@ -14,6 +14,8 @@ function paperThemeFor(scheme: Scheme): MD3Theme {
   const colours = SCHEME_COLOURS[scheme];
   return {
     ...stock,
+    // Nothing fades or grows, so nothing is waited for and reduced motion has nothing to switch off.
+    animation: { scale: 0 },
     // Segmented buttons take five times this.
     roundness: CORNER.control / 5,
     fonts: configureFonts({

@@ -86,8 +86,16 @@ test('thirty prices keep their end in view, move no key, and survive a stray C',
 }) => {
   const before = await phone.get('key-d7').boundingBox();
   await phone.press(Array.from({ length: 30 }, (_, index) => `${index + 1}.9`).join(' + '));
-  await expect(phone.get('expression').locator('> :last-child')).toBeInViewport({ ratio: 0.95 });
-  await expect(phone.get('expression-more')).toBeVisible();
+  const end = phone.get('expression').locator('> :last-child');
+  await expect(end).toBeInViewport({ ratio: 0.95 });
+  const { y } = await phone.centre('expression-more');
+  await phone.touch('touchStart', { x: 80, y });
+  await phone.slide({ x: 80, y }, { x: 330, y });
+  await phone.page.waitForTimeout(200);
+  await phone.touch('touchEnd');
+  await expect(end).not.toBeInViewport();
+  await phone.press('0');
+  await expect(end).toBeInViewport({ ratio: 0.95 });
   await phone.press('C');
   expect(await phone.get('key-d7').boundingBox()).toEqual(before);
   await phone.tap('undo');
@@ -104,6 +112,7 @@ test('a price is pasted, doubled and copied', async ({ phone, page }) => {
   await phone.tap('copy');
   await expect(phone.get('message')).toHaveText('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('2469');
+  await expect(phone.get('message')).toBeHidden();
 });
 
 test('an unclear paste asks, and a megabyte is refused', async ({ phone }) => {
