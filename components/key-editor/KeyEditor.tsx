@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAP.large,
     paddingTop: GAP.small,
   },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: 0 },
 });
