@@ -1,9 +1,9 @@
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const DISPLAY_SIZES = ['large', 'medium', 'small'] as const;
-export const LANGUAGES = ['sk', 'en'] as const;
+export const LANGUAGE_CHOICES = ['sk', 'en'] as const;
 
 export type DisplaySize = (typeof DISPLAY_SIZES)[number];
-export type Language = (typeof LANGUAGES)[number];
+export type Language = (typeof LANGUAGE_CHOICES)[number];
 
 export type Settings = {
   theme: (typeof THEME_CHOICES)[number];
@@ -21,6 +21,6 @@ export function firstSettings(deviceLanguage: string | null): Settings {
     leftHanded: false,
     sound: true,
     haptics: true,
-    language: LANGUAGES.find((language) => language === deviceLanguage) ?? 'en',
+    language: LANGUAGE_CHOICES.find((language) => language === deviceLanguage) ?? 'en',
   };
 }

@@ -4,7 +4,7 @@ import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
 import { useApp, useAppState } from '@/context/app';
 import { useWording } from '@/context/wording';
 import { BASE_KEY_COMMANDS } from '@/lib/keypad/base-keys';
-import type { Grid } from '@/lib/keypad/grid';
+import type { KeyGrid } from '@/lib/keypad/grid';
 import { baseKeyName } from '@/lib/keypad/key-legends';
 import { inGridOrder, type Placement } from '@/lib/keypad/placements';
 import { TouchKey } from './TouchKey';
@@ -14,7 +14,7 @@ const BaseKey = memo(function BaseKey({
   grid,
 }: {
   placement: Placement;
-  grid: Grid;
+  grid: KeyGrid;
 }): ReactNode {
   const { actions } = useApp();
   const { t } = useWording();

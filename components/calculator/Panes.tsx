@@ -2,7 +2,7 @@ import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
 import { ShapeRow } from '@/components/shapes/ShapeRow';
-import { gridSize } from '@/lib/keypad/grid';
+import { gridExtent } from '@/lib/keypad/grid';
 import { BaseKeys } from './BaseKeys';
 import { Display } from './Display';
 import { ProgKeys } from './ProgKeys';
@@ -29,7 +29,7 @@ export const Panes = memo(function Panes(): ReactNode {
       <View style={styles.pane}>
         <Display size={display} margin={gap / 2} />
         <Reachable scrolls={scrolls}>
-          <ShapeRow width={gridSize(progGrid).width} gap={gap} bleed={shapeRowBleed} />
+          <ShapeRow width={gridExtent(progGrid).width} gap={gap} bleed={shapeRowBleed} />
           <ProgKeys grid={progGrid} scrolls={scrolls} />
           {!twoPanes && <BaseKeys grid={baseGrid} scrolls={scrolls} />}
         </Reachable>

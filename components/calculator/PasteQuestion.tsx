@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Question } from '@/components/ui/Question';
+import { QuestionDialog } from '@/components/ui/QuestionDialog';
 import { useApp } from '@/context/app';
 import { useWording } from '@/context/wording';
 import type { Amount } from '@/lib/engine/arithmetic';
@@ -16,7 +16,7 @@ export function PasteQuestion(readings: { decimal: Amount; thousands: Amount }):
     onChoose: () => clipboard.pasteAmount(amount),
   }));
   return (
-    <Question
+    <QuestionDialog
       title={t('pasteQuestion.title')}
       body={t('pasteQuestion.body')}
       answers={answers}

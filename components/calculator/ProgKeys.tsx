@@ -3,7 +3,7 @@ import { type BlockProps, KeyBlock } from '@/components/keypad/KeyBlock';
 import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
 import { useApp, useAppState } from '@/context/app';
 import { useWording } from '@/context/wording';
-import type { Grid } from '@/lib/keypad/grid';
+import type { KeyGrid } from '@/lib/keypad/grid';
 import { progKeyName } from '@/lib/keypad/key-legends';
 import type { ProgKey } from '@/lib/keypad/prog-keys';
 import { Shake } from './Shake';
@@ -14,7 +14,7 @@ const ProgrammableKey = memo(function ProgrammableKey({
   grid,
 }: {
   progKey: ProgKey;
-  grid: Grid;
+  grid: KeyGrid;
 }): ReactNode {
   const { actions } = useApp();
   const { t, language } = useWording();

@@ -4,7 +4,7 @@ import { assistiveProps } from '@/components/keypad/assistive-props';
 import type { CapProps } from '@/components/keypad/KeyCap';
 import { useApp } from '@/context/app';
 import { useWording } from '@/context/wording';
-import { capSize, cellAt, type Grid } from '@/lib/keypad/grid';
+import { capSize, cellAt, type KeyGrid } from '@/lib/keypad/grid';
 import type { PressTarget } from '@/lib/keypad/press-tracker';
 import { KeyCell } from './KeyCell';
 import { MirrorTurn } from './MirrorTurn';
@@ -12,7 +12,7 @@ import { createPressedLook } from './pressed-look';
 
 type Props = {
   position: number;
-  grid: Grid;
+  grid: KeyGrid;
   name: string;
   testID: string;
   /** These two must keep their identity: a press in progress is known by it. */

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { Field, FieldRows } from '@/components/ui/Field';
+import { LabelledField, FieldRows } from '@/components/ui/LabelledField';
 import { Tappable } from '@/components/ui/Tappable';
 import { TextButton } from '@/components/ui/TextButton';
 import { Words } from '@/components/ui/Words';
@@ -56,7 +56,7 @@ export function NumberFields({ draft, problems, refusedSaves, onChange }: Props)
   return (
     <>
       <FieldRows>
-        <Field
+        <LabelledField
           label={t('editor.value')}
           testID="editor-value"
           ground="sheet"
@@ -70,7 +70,7 @@ export function NumberFields({ draft, problems, refusedSaves, onChange }: Props)
           note={reading.ok ? decimalNote(reading, language, t) : null}
           accessory={signButton}
         />
-        <Field
+        <LabelledField
           label={t('editor.label')}
           testID="editor-label"
           ground="sheet"

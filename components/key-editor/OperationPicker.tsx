@@ -8,7 +8,7 @@ import { useWording } from '@/context/wording';
 import { type Operation, OPERATION_SIGNS, OPERATIONS } from '@/lib/keypad/prog-keys';
 import { localise } from '@/lib/numbers/localise';
 
-const EXAMPLES: Record<Operation, string> = {
+const OPERATION_EXAMPLES: Record<Operation, string> = {
   add: '8 + 2 = 10',
   sub: '8 − 2 = 6',
   mul: '8 × 2 = 16',
@@ -44,7 +44,7 @@ export function OperationPicker({ chosen, onChoose }: Props): ReactNode {
         ))}
       </View>
       <Words kind="small" tone="quietInk">
-        {`${t(`operation.${chosen}`)}: ${localise(EXAMPLES[chosen], language)}`}
+        {`${t(`operation.${chosen}`)}: ${localise(OPERATION_EXAMPLES[chosen], language)}`}
       </Words>
     </>
   );

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { type Grid, gridSize } from '@/lib/keypad/grid';
+import { type KeyGrid, gridExtent } from '@/lib/keypad/grid';
 
-export type BlockProps = { grid: Grid; scrolls?: boolean };
+export type BlockProps = { grid: KeyGrid; scrolls?: boolean };
 
 /** The area that the cells of a grid are placed in. */
 export function KeyBlock({ grid, scrolls, children }: PropsWithChildren<BlockProps>): ReactNode {
@@ -17,7 +17,7 @@ export function KeyBlock({ grid, scrolls, children }: PropsWithChildren<BlockPro
     return () => element.removeEventListener('touchmove', preventFling);
   }, [scrolls]);
   return (
-    <View ref={block} style={[styles.block, gridSize(grid)]}>
+    <View ref={block} style={[styles.block, gridExtent(grid)]}>
       {children}
     </View>
   );

@@ -15,16 +15,16 @@ const USUAL_HEIGHT = 54;
 export function ProgKeyCap({ progKey, ...cap }: CapProps & { progKey: ProgKey }): ReactNode {
   const { fill, ink } = progKeyPaint(progKey, useScheme());
   const { title, detail } = progKeyLegend(progKey, useWording().language);
-  const isEmpty = progKey.type === 'empty';
+  const isVacant = progKey.type === 'empty';
   const scale = Math.sqrt(cap.size.height / USUAL_HEIGHT);
   const width = cap.size.width - GAP.small;
   const line = { colour: ink, width, style: { maxWidth: width } };
   return (
-    <KeyCap {...cap} fill={fill} dashed={isEmpty}>
+    <KeyCap {...cap} fill={fill} dashed={isVacant}>
       <FittedLine
         {...line}
         text={title}
-        weight={isEmpty ? 'medium' : 'bold'}
+        weight={isVacant ? 'medium' : 'bold'}
         size={TITLE_SIZES[progKey.type] * scale}
         smallest={11}
       />

@@ -11,7 +11,7 @@ import { GAP } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useWording } from '@/context/wording';
 import type { BaseKeyId } from '@/lib/keypad/base-keys';
-import { gridSize } from '@/lib/keypad/grid';
+import { gridExtent } from '@/lib/keypad/grid';
 import { type Placement, recolour, swapInto } from '@/lib/keypad/placements';
 import { shrinkGrid } from '@/lib/layout/calculator-layout';
 import { KeyColourSheet } from './KeyColourSheet';
@@ -77,7 +77,7 @@ export function LayoutEditor(): ReactNode {
         <TextButton look="filled" label={t('layout.done')} testID="layout-done" onPress={finish} />
       }
       overlay={colourSheet}
-      maxWidth={twoPanes ? 2 * gridSize(grid).width : undefined}
+      maxWidth={twoPanes ? 2 * gridExtent(grid).width : undefined}
     >
       <ScrollView
         alwaysBounceVertical={false}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card } from '@/components/ui/Card';
+import { RuledCard } from '@/components/ui/RuledCard';
 import { CardRow } from '@/components/ui/CardRow';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useWording } from '@/context/wording';
@@ -12,19 +12,19 @@ export function LayoutHints({ swapping }: { swapping: BaseKeyId | null }): React
   if (swapping) {
     const title = t('layout.swapTitle', { key: baseKeyName(swapping, t) });
     return (
-      <Card>
+      <RuledCard>
         <CardRow icon="swap-horizontal-outline" title={title} details={[t('layout.swapHint')]} />
-      </Card>
+      </RuledCard>
     );
   }
   return (
-    <Card>
+    <RuledCard>
       <CardRow icon="move-outline" title={t('layout.dragTitle')} details={[t('layout.dragHint')]} />
       <CardRow
         icon="color-palette-outline"
         title={t('layout.tapTitle')}
         details={[t('layout.tapHint')]}
       />
-    </Card>
+    </RuledCard>
   );
 }

@@ -10,14 +10,14 @@ import { useApp } from '@/context/app';
 import { colouredStyles } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import type { BaseKeyId } from '@/lib/keypad/base-keys';
-import { capSize, cellAt, type Grid } from '@/lib/keypad/grid';
+import { capSize, cellAt, type KeyGrid } from '@/lib/keypad/grid';
 import { placementName } from '@/lib/keypad/key-legends';
 import type { Placement } from '@/lib/keypad/placements';
 import { useKeyDrag } from './use-key-drag';
 
 type Props = {
   placement: Placement;
-  grid: Grid;
+  grid: KeyGrid;
   dropTarget: SharedValue<number | null>;
   /** Whether the key waits for the one to swap with. */
   marked: boolean;

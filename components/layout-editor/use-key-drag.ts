@@ -9,11 +9,11 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { cellAt, type Grid, positionAt } from '@/lib/keypad/grid';
+import { cellAt, type KeyGrid, positionAt } from '@/lib/keypad/grid';
 
 type Options = {
   position: number;
-  grid: Grid;
+  grid: KeyGrid;
   /** The position of the key that a drop would swap with. */
   dropTarget: SharedValue<number | null>;
   onLift: () => void;

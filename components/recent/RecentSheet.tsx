@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Glyph } from '@/components/ui/Glyph';
 import { IconTile } from '@/components/ui/IconTile';
-import { Question } from '@/components/ui/Question';
+import { QuestionDialog } from '@/components/ui/QuestionDialog';
 import { SheetHeading } from '@/components/ui/SheetHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { useTextRoom } from '@/components/ui/use-text-room';
@@ -30,7 +30,7 @@ export function RecentSheet(): ReactNode {
 
   if (asksToClear) {
     return (
-      <Question
+      <QuestionDialog
         title={t('recent.clearTitle')}
         body={t('recent.clearBody')}
         answers={[

@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import appConfig from '@/app.json';
-import { Card } from '@/components/ui/Card';
+import { RuledCard } from '@/components/ui/RuledCard';
 import { CardRow } from '@/components/ui/CardRow';
 import { Glyph } from '@/components/ui/Glyph';
 import { IconTile } from '@/components/ui/IconTile';
 import { leavePage } from '@/components/ui/leave-page';
 import { PageFrame } from '@/components/ui/PageFrame';
-import { Question } from '@/components/ui/Question';
+import { QuestionDialog } from '@/components/ui/QuestionDialog';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { GAP } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useColours } from '@/context/appearance';
 import { useWording } from '@/context/wording';
-import { DISPLAY_SIZES, LANGUAGES, THEME_CHOICES } from '@/lib/settings';
+import { DISPLAY_SIZES, LANGUAGE_CHOICES, THEME_CHOICES } from '@/lib/settings';
 import { ChoiceRow } from './ChoiceRow';
 import { SwitchRow } from './SwitchRow';
 
@@ -26,7 +26,7 @@ export function SettingsPage(): ReactNode {
   const [asksToReset, setAsksToReset] = useState(false);
 
   const resetQuestion = asksToReset && (
-    <Question
+    <QuestionDialog
       title={t('settings.resetTitle')}
       body={t('settings.resetBody')}
       answers={[
@@ -53,7 +53,7 @@ export function SettingsPage(): ReactNode {
         <Words kind="caption" tone="quietInk">
           {t('settings.appearance')}
         </Words>
-        <Card>
+        <RuledCard>
           <ChoiceRow
             setting="theme"
             icon="moon-outline"
@@ -69,14 +69,14 @@ export function SettingsPage(): ReactNode {
           <ChoiceRow
             setting="language"
             icon="language-outline"
-            choices={LANGUAGES}
+            choices={LANGUAGE_CHOICES}
             testIDPrefix="language"
           />
-        </Card>
+        </RuledCard>
         <Words kind="caption" tone="quietInk" style={styles.laterCaption}>
           {t('settings.keypad')}
         </Words>
-        <Card>
+        <RuledCard>
           <SwitchRow setting="leftHanded" icon="hand-left-outline" testID="left-handed" />
           <SwitchRow setting="sound" icon="volume-medium-outline" testID="sound" />
           <SwitchRow setting="haptics" icon="pulse-outline" testID="haptics" />
@@ -88,8 +88,8 @@ export function SettingsPage(): ReactNode {
           <Tappable testID="reset-keypad" onPress={() => setAsksToReset(true)}>
             <CardRow icon="refresh-outline" title={t('settings.reset')} />
           </Tappable>
-        </Card>
-        <Card>
+        </RuledCard>
+        <RuledCard>
           <CardRow
             icon="shield-checkmark-outline"
             title={t('settings.about')}
@@ -98,7 +98,7 @@ export function SettingsPage(): ReactNode {
               t('settings.version', { version: appConfig.expo.version }),
             ]}
           />
-        </Card>
+        </RuledCard>
       </ScrollView>
     </PageFrame>
   );

@@ -1,6 +1,6 @@
 import { memo, type ReactNode, type RefObject, useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { Field } from '@/components/ui/Field';
+import { LabelledField } from '@/components/ui/LabelledField';
 import type { Letter } from '@/lib/geometry/dimensions';
 import { isUnfinished } from '@/lib/numbers/read-number';
 
@@ -43,7 +43,7 @@ export const DimensionField = memo(function DimensionField({
   }, [isMidNumber, text]);
 
   return (
-    <Field
+    <LabelledField
       {...field}
       testID={`dim-${letter}`}
       ground="page"

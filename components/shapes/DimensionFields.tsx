@@ -1,6 +1,6 @@
 import { createRef, type ReactNode, useMemo } from 'react';
 import type { TextInput } from 'react-native';
-import { FieldRows } from '@/components/ui/Field';
+import { FieldRows } from '@/components/ui/LabelledField';
 import { useWording } from '@/context/wording';
 import type { Letter } from '@/lib/geometry/dimensions';
 import { fieldLabel, fieldNote, fieldProblem } from '@/lib/geometry/field-wording';

@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { G, Path, Svg, Text } from 'react-native-svg';
-import { Card } from '@/components/ui/Card';
+import { RuledCard } from '@/components/ui/RuledCard';
 import {
   type Drawing,
   DRAWING_VIEW_BOX,
@@ -24,7 +24,7 @@ export const ShapeDiagram = memo(function ShapeDiagram({ shapeId, lit, height }:
   const { accent, accentTint, quietInk } = useColours();
   const { outline, detail, hidden, marks }: Drawing = SHAPE_DRAWINGS[shapeId];
   return (
-    <Card>
+    <RuledCard>
       <View
         accessible
         role="img"
@@ -59,7 +59,7 @@ export const ShapeDiagram = memo(function ShapeDiagram({ shapeId, lit, height }:
           </G>
         </Svg>
       </View>
-    </Card>
+    </RuledCard>
   );
 });
 

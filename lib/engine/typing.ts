@@ -6,16 +6,16 @@ export function typedDigitCount(text: string): number {
   return text.replace(/^-?0?/, '').replace('.', '').length;
 }
 
-function isFull(text: string): boolean {
+function hasNoRoom(text: string): boolean {
   return typedDigitCount(text) >= ENTRY_DIGITS;
 }
 
 export function appendDigit(text: string, digit: string): string {
-  return isFull(text) ? text : text.replace(/^(-?)0$/, '$1') + digit;
+  return hasNoRoom(text) ? text : text.replace(/^(-?)0$/, '$1') + digit;
 }
 
 export function appendPoint(text: string): string {
-  if (text.includes('.') || isFull(text)) return text;
+  if (text.includes('.') || hasNoRoom(text)) return text;
   return /\d/.test(text) ? `${text}.` : `${text}0.`;
 }
 

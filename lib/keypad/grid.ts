@@ -2,7 +2,7 @@
  * Where keys stand. Cells touch one another and each holds half the gap around its key, so no
  * touch on the keypad falls between keys. Left-handed mirroring happens here and is never stored.
  */
-export type Grid = {
+export type KeyGrid = {
   columnWidth: number;
   rowHeight: number;
   rows: number;
@@ -10,7 +10,7 @@ export type Grid = {
   mirrored: boolean;
 };
 type Point = { x: number; y: number };
-type Cell = { left: number; top: number; width: number; height: number };
+type CellBox = { left: number; top: number; width: number; height: number };
 
 export const KEYS_PER_ROW = 4;
 export const PROG_ROWS = 2;
@@ -18,7 +18,7 @@ export const BASE_ROWS = 5;
 /** The key here is double width, and covers the next position too. */
 export const WIDE_POSITION = 16;
 
-export function cellAt(position: number, grid: Grid): Cell {
+export function cellAt(position: number, grid: KeyGrid): CellBox {
   const span = position === WIDE_POSITION ? 2 : 1;
   const column = position % KEYS_PER_ROW;
   return {
@@ -29,7 +29,7 @@ export function cellAt(position: number, grid: Grid): Cell {
   };
 }
 
-export function positionAt({ x, y }: Point, grid: Grid): number | null {
+export function positionAt({ x, y }: Point, grid: KeyGrid): number | null {
   'worklet';
   const column = Math.floor(x / grid.columnWidth);
   const row = Math.floor(y / grid.rowHeight);
@@ -38,11 +38,11 @@ export function positionAt({ x, y }: Point, grid: Grid): number | null {
   return position === WIDE_POSITION + 1 ? WIDE_POSITION : position;
 }
 
-export function gridSize(grid: Grid): { width: number; height: number } {
+export function gridExtent(grid: KeyGrid): { width: number; height: number } {
   return { width: KEYS_PER_ROW * grid.columnWidth, height: grid.rows * grid.rowHeight };
 }
 
 /** The size of the key that a cell holds. */
-export function capSize(cell: Cell, { gap }: Grid): { width: number; height: number } {
+export function capSize(cell: CellBox, { gap }: KeyGrid): { width: number; height: number } {
   return { width: cell.width - gap, height: cell.height - gap };
 }

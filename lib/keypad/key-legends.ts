@@ -7,7 +7,7 @@ import { localise } from '@/lib/numbers/localise';
 import type { Language } from '@/lib/settings';
 import type { Translate } from '@/lib/translate';
 import { type BaseKeyId, isDigitKey } from './base-keys';
-import { cellAt, type Grid } from './grid';
+import { cellAt, type KeyGrid } from './grid';
 import type { Placement } from './placements';
 import { OPERATION_SIGNS, type ProgKey } from './prog-keys';
 
@@ -27,7 +27,7 @@ export function baseKeyName(keyId: BaseKeyId, t: Translate): string {
 /** In the Layout Editor a key also says where it stands and what colour it has. */
 export function placementName(
   { keyId, position, colorIndex }: Placement,
-  grid: Grid,
+  grid: KeyGrid,
   t: Translate,
 ): string {
   const { left, top } = cellAt(position, grid);

@@ -3,7 +3,7 @@
  * alone, so nothing that the display shows can move a key.
  */
 import { TOUCH_SIZE, WIDEST_PAGE } from '@/constants/tokens';
-import { BASE_ROWS, type Grid, KEYS_PER_ROW, PROG_ROWS } from '@/lib/keypad/grid';
+import { BASE_ROWS, type KeyGrid, KEYS_PER_ROW, PROG_ROWS } from '@/lib/keypad/grid';
 
 export type Size = { width: number; height: number };
 
@@ -14,8 +14,8 @@ export type CalculatorLayout = {
   display: Size;
   /** On a phone the shape row runs on through the margins to the edges of the screen. */
   shapeRowBleed: number;
-  progGrid: Grid;
-  baseGrid: Grid;
+  progGrid: KeyGrid;
+  baseGrid: KeyGrid;
 };
 
 const SHORTEST_DISPLAY = 130;
@@ -60,7 +60,7 @@ export function layOutCalculator(screen: Size, mirrored: boolean): CalculatorLay
 
   const heights = (twoPanes ? paneHeights : stackedHeights)(height - TOUCH_SIZE - gap, gap);
   const scrolls = Math.min(heights.prog, heights.base) - gap < SHORTEST_KEY;
-  const grid = (rows: number, rowHeight: number): Grid => ({
+  const grid = (rows: number, rowHeight: number): KeyGrid => ({
     columnWidth: paneWidth / KEYS_PER_ROW,
     rowHeight: scrolls ? Math.max(rowHeight, TOUCH_SIZE + gap) : rowHeight,
     rows,
@@ -78,7 +78,7 @@ export function layOutCalculator(screen: Size, mirrored: boolean): CalculatorLay
 }
 
 /** The calculator's base grid, made lower where `height` needs it. */
-export function shrinkGrid(grid: Grid, height: number): Grid {
+export function shrinkGrid(grid: KeyGrid, height: number): KeyGrid {
   const rowHeight = Math.max(SHORTEST_KEY + grid.gap, Math.min(grid.rowHeight, height / grid.rows));
   return { ...grid, rowHeight };
 }

@@ -6,7 +6,7 @@ import { ENTRY_DIGITS } from '@/lib/engine/numerals';
 import { typedDigitCount } from '@/lib/engine/typing';
 import { labelLength, LONGEST_LABEL } from '@/lib/keypad/key-label';
 import { KEY_TYPES, OPERATIONS } from '@/lib/keypad/prog-keys';
-import { DISPLAY_SIZES, LANGUAGES, THEME_CHOICES } from '@/lib/settings';
+import { DISPLAY_SIZES, LANGUAGE_CHOICES, THEME_CHOICES } from '@/lib/settings';
 
 const amount = v.pipe(
   v.string(),
@@ -34,7 +34,7 @@ export const FIELD = {
   position: v.number(),
   theme: v.picklist(THEME_CHOICES),
   displaySize: v.picklist(DISPLAY_SIZES),
-  language: v.picklist(LANGUAGES),
+  language: v.picklist(LANGUAGE_CHOICES),
   flag: v.boolean(),
   typedText: v.pipe(
     v.string(),

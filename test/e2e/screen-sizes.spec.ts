@@ -1,7 +1,7 @@
 import { visitEveryScreen } from './every-screen';
 import { expect, test } from './fixtures';
 
-const SIZES = [
+const WINDOW_SIZES = [
   [320, 568],
   [360, 640],
   [390, 844],
@@ -39,7 +39,7 @@ function clippedTexts() {
     .map((element) => element.textContent);
 }
 
-for (const [width, height] of SIZES) {
+for (const [width, height] of WINDOW_SIZES) {
   for (const language of ['en', 'sk']) {
     test(`no text is clipped at ${width}×${height} in ${language}`, async ({ phone, page }) => {
       await page.setViewportSize({ width, height });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { BASE_KEY_IDS } from '@/lib/keypad/base-keys';
-import { cellAt, gridSize, positionAt } from '@/lib/keypad/grid';
+import { cellAt, gridExtent, positionAt } from '@/lib/keypad/grid';
 import { FIRST_PLACEMENTS, swapInto } from '@/lib/keypad/placements';
 import { layOutCalculator } from '@/lib/layout/calculator-layout';
 import { layOutDisplay } from '@/lib/layout/display-layout';
@@ -43,7 +43,7 @@ test.each([false, true])(
       expect(positionAt({ x: left + width - 1, y: top + height - 1 }, grid)).toBe(position);
     }
     expect(positionAt({ x: 10, y: -1 }, grid)).toBeNull();
-    expect(positionAt({ x: gridSize(grid).width, y: 10 }, grid)).toBeNull();
+    expect(positionAt({ x: gridExtent(grid).width, y: 10 }, grid)).toBeNull();
   },
 );
 
@@ -56,8 +56,8 @@ test('on any screen keys are 40 high or more, and all fits unless it scrolls', (
         display.height +
         44 +
         2 * gap +
-        gridSize(progGrid).height +
-        (twoPanes ? 0 : gridSize(baseGrid).height);
+        gridExtent(progGrid).height +
+        (twoPanes ? 0 : gridExtent(baseGrid).height);
       expect(Math.min(progGrid.rowHeight, baseGrid.rowHeight) - gap).toBeGreaterThanOrEqual(40);
       expect(display.height).toBeGreaterThan(129.99);
       expect(scrolls || stack <= screen.height).toBe(true);

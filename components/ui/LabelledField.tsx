@@ -33,7 +33,7 @@ export function FieldRows({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.rows}>{children}</View>;
 }
 
-export function Field({
+export function LabelledField({
   label,
   ground,
   problem,

@@ -4,7 +4,7 @@ import { CORNER } from '@/constants/tokens';
 import { colouredStyles } from '@/context/appearance';
 
 /** A flat bordered card, with a hairline between its children. */
-export function Card({ children }: PropsWithChildren): ReactNode {
+export function RuledCard({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.card}>

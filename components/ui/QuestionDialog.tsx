@@ -16,7 +16,7 @@ type Props = { title: string; body: string; answers: Answer[]; onClose: () => vo
 const WIDEST_DIALOG = 380;
 
 /** A dialog with Cancel and one button for each answer. Any of them closes it. */
-export function Question({ title, body, answers, onClose }: Props): ReactNode {
+export function QuestionDialog({ title, body, answers, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWording();
   const { width, height } = useSafeSize();
