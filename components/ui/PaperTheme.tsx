@@ -1,19 +1,14 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  ThemeProvider,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, ThemeProvider } from 'react-native-paper';
 import { CORNER, type Scheme, SCHEME_COLOURS, TYPEFACE } from '@/constants/tokens';
 import { useScheme } from '@/context/appearance';
 
 function paperThemeFor(scheme: Scheme): MD3Theme {
-  const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colours = SCHEME_COLOURS[scheme];
   return {
-    ...stock,
+    // Paper's Babel plugin has no path for `MD3DarkTheme`, and importing it loads all of Paper.
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     // Nothing fades or grows, so nothing is waited for and reduced motion has nothing to switch off.
     animation: { scale: 0 },
     // Segmented buttons take five times this.
@@ -22,7 +17,7 @@ function paperThemeFor(scheme: Scheme): MD3Theme {
       config: { fontFamily: TYPEFACE.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...stock.colors,
+      ...DefaultTheme.colors,
       primary: colours.accent,
       onPrimary: colours.onAccent,
       secondaryContainer: colours.accentTint,
