@@ -1,4 +1,5 @@
 module.exports = {
-  presets: ['babel-preset-expo'],
+  // `lazyImports: true` would skip relative imports, which are what a library's index is made of.
+  presets: [['babel-preset-expo', { web: { lazyImports: () => true } }]],
   env: { production: { plugins: ['react-native-paper/babel'] } },
 };
