@@ -31,6 +31,29 @@ test('a switch flips once, from its row, itself or the space bar', async ({ phon
   await expect(phone.get('result')).toBeVisible();
 });
 
+test('keys turn over after a change of hand, and take presses while they do', async ({
+  phone,
+  page,
+}) => {
+  await phone.open();
+  const { width } = await phone.get('key-d7').boundingBox();
+  await phone.tap('open-settings', 'left-handed');
+  await phone.get('key-d7').evaluate((key) => {
+    window.widths = [];
+    new MutationObserver(() => window.widths.push(key.getBoundingClientRect().width)).observe(
+      key.parentElement,
+      { attributes: true },
+    );
+  });
+  await phone.tap('back');
+  await phone.press('79');
+  await expect(phone.get('result')).toHaveText('79');
+  await expect.poll(() => page.evaluate(() => window.widths.at(-1))).toBeCloseTo(width, 0);
+  expect(await page.evaluate(() => Math.min(...window.widths.filter(Boolean)))).toBeLessThan(
+    width * 0.9,
+  );
+});
+
 test('a left-handed drag lights its target and swaps with the wide key; a stray one changes nothing', async ({
   phone,
 }) => {
