@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
-import { storedKeys, tilersKeys } from '../stored-data';
+import { memKey, storedKeys, tilersKeys } from '../stored-data';
 import { fill, find, get, hold, openApp, press, restartApp, tap, wait } from './driver';
 
 test('a bad value is named under its field, and the draft is kept', async () => {
@@ -42,6 +42,19 @@ test('Cancel and the back button leave a key unchanged, and Clear key resets its
   await hold('prog-0');
   await tap('editor-clear');
   expect(storage.json('progKeys')[0]).toEqual(storedKeys()[0]);
+});
+
+test('a MEM key that has shaken does not shake again until it is tapped', async () => {
+  await openApp({ stored: { progKeys: storedKeys(memKey()) } });
+  const swings = jest.spyOn(jest.requireMock('react-native-reanimated'), 'withSequence');
+  await press('P1');
+  for (const type of ['type-function', 'type-mem']) {
+    await hold('prog-0');
+    await tap(type, 'editor-save');
+  }
+  expect(swings).toHaveBeenCalledTimes(1);
+  await press('P1');
+  expect(swings).toHaveBeenCalledTimes(2);
 });
 
 test('a zero disables Send at once, and is named after a pause or on leaving the field', async () => {
