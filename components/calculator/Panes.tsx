@@ -10,11 +10,7 @@ import { ProgKeys } from './ProgKeys';
 function Reachable({ scrolls, children }: PropsWithChildren<{ scrolls: boolean }>): ReactNode {
   if (!scrolls) return children;
   return (
-    <ScrollView
-      testID="keypad-scroller"
-      persistentScrollbar
-      contentContainerStyle={styles.scrolled}
-    >
+    <ScrollView persistentScrollbar contentContainerStyle={styles.scrolled}>
       {children}
     </ScrollView>
   );

@@ -5,9 +5,8 @@ import { DISPLAY_COLOURS } from '@/constants/tokens';
 import { useAppState } from '@/context/app';
 import { useWording } from '@/context/wording';
 import { isCleared } from '@/lib/engine/calculation';
-import { numeral } from '@/lib/engine/numerals';
 import { hasSubtotal, subtotalOf } from '@/lib/engine/readout';
-import { localise } from '@/lib/numbers/localise';
+import { localNumeral } from '@/lib/numbers/localise';
 
 const HINT_SIZE = 14;
 
@@ -19,7 +18,7 @@ export function SubtotalLine({ width, size }: { width: number; size: number }): 
       isCleared(calculation) && progKeys.every(({ type }) => type === 'empty'),
   );
   const subtotal = draft && subtotalOf(draft);
-  const text = subtotal ? `= ${localise(numeral(subtotal), language)}` : '';
+  const text = subtotal ? `= ${localNumeral(subtotal, language)}` : '';
   return (
     <FittedLine
       testID="subtotal"

@@ -7,9 +7,9 @@ import { useApp } from '@/context/app';
 import { colouredStyles, useColours } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { toAmount } from '@/lib/engine/arithmetic';
-import { equalitySign, numeral } from '@/lib/engine/numerals';
+import { equalitySign } from '@/lib/engine/numerals';
 import { recallCommand } from '@/lib/keypad/prog-keys';
-import { localise, localisePiece } from '@/lib/numbers/localise';
+import { localisePiece, localNumeral } from '@/lib/numbers/localise';
 import { OPERANDS_KEPT, type RecentResult } from '@/lib/recent-results';
 
 type Props = {
@@ -52,7 +52,7 @@ export const RecentLine = memo(function RecentLine({
         {`${count}${written} ${equalitySign(amount)}`}
       </Words>
       <FittedLine
-        text={localise(numeral(amount), language)}
+        text={localNumeral(amount, language)}
         colour={disabled ? colours.quietInk : colours.ink}
         width={contentWidth - 2 * GAP.large}
         size={22 * textScale}

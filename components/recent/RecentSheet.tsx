@@ -12,6 +12,7 @@ import { CORNER, GAP } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
 import { colouredStyles, useColours } from '@/context/appearance';
 import { useWording } from '@/context/wording';
+import { isInputBlocked } from '@/lib/store/state';
 import { RecentLine } from './RecentLine';
 
 const LINES_IN_VIEW = 6;
@@ -23,7 +24,7 @@ export function RecentSheet(): ReactNode {
   const { accent } = useColours();
   const room = useTextRoom();
   const lines = useAppState((state) => state.recentResults);
-  const isBlocked = useAppState((state) => state.calculation.phase === 'failed');
+  const isBlocked = useAppState(isInputBlocked);
   const [asksToClear, setAsksToClear] = useState(false);
   const hasLines = lines.length > 0;
   const hint = isBlocked ? 'recent.blocked' : 'recent.hint';

@@ -6,9 +6,9 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { CORNER, DISPLAY_COLOURS, GAP } from '@/constants/tokens';
 import { useWording } from '@/context/wording';
 import type { Amount } from '@/lib/engine/arithmetic';
-import { equalitySign, numeral } from '@/lib/engine/numerals';
+import { equalitySign } from '@/lib/engine/numerals';
 import type { Formula } from '@/lib/geometry/shapes';
-import { localise } from '@/lib/numbers/localise';
+import { localNumeral } from '@/lib/numbers/localise';
 
 type Props = { formula: Formula; result: Amount | null; width: number; compact: boolean };
 
@@ -16,7 +16,7 @@ type Props = { formula: Formula; result: Amount | null; width: number; compact: 
 export function FormAnswer({ formula: { written }, result, width, compact }: Props): ReactNode {
   const { t, language } = useWording();
   const name = typeof written === 'string' ? written : t(`form.${written.name}`);
-  const answer = result && localise(numeral(result), language);
+  const answer = result && localNumeral(result, language);
   const padding = compact ? GAP.medium : GAP.wide;
   useAnnouncement(answer);
   return (

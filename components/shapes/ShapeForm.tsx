@@ -14,7 +14,7 @@ import type { ShapeId } from '@/constants/shape-drawings';
 import { GAP } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useWording } from '@/context/wording';
-import { valueOf } from '@/lib/engine/operand';
+import { valueCommand } from '@/lib/engine/calculation';
 import { quantityOf, SHAPES } from '@/lib/geometry/shapes';
 import { type FieldTexts, solveForm } from '@/lib/geometry/solve-form';
 import type { Letter } from '@/lib/geometry/dimensions';
@@ -55,7 +55,7 @@ export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
   function send(): void {
     if (!result || hasSent.current) return;
     hasSent.current = true;
-    actions.send({ type: 'value', value: valueOf(result, 'derived') });
+    actions.send(valueCommand(result, 'derived'));
     leavePage();
   }
 

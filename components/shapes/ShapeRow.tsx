@@ -9,6 +9,7 @@ import { useAppState } from '@/context/app';
 import { colouredStyles, useColours } from '@/context/appearance';
 import { useWording } from '@/context/wording';
 import { shapeTilePitch } from '@/lib/layout/calculator-layout';
+import { isInputBlocked } from '@/lib/store/state';
 import { useMouseScrolling } from './use-mouse-scrolling';
 
 type Props = { width: number; gap: number; bleed: number };
@@ -18,7 +19,7 @@ export function ShapeRow({ width, gap, bleed }: Props): ReactNode {
   const { t } = useWording();
   const { accent } = useColours();
   const scroller = useMouseScrolling();
-  const isBlocked = useAppState((state) => state.calculation.phase === 'failed');
+  const isBlocked = useAppState(isInputBlocked);
   const tile = {
     width: shapeTilePitch(width + bleed, gap, SHAPE_IDS.length) - gap,
     margin: gap / 2,

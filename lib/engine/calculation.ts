@@ -1,7 +1,7 @@
 /** The states that a calculation can be in, and the commands that move it between them. */
-import type { FaultCode } from './arithmetic';
+import type { Amount, FaultCode } from './arithmetic';
 import { extend, type Joint, type Link, type Operator } from './chain';
-import type { Operand, UnaryFunction, Value } from './operand';
+import { type Operand, type Source, type UnaryFunction, type Value, valueOf } from './operand';
 
 export type Command =
   | { type: 'digit'; digit: string }
@@ -9,6 +9,10 @@ export type Command =
   | { type: 'function'; name: UnaryFunction }
   | { type: 'value'; value: Value }
   | { type: 'point' | 'sign' | 'back' | 'equals' | 'clear' };
+
+export function valueCommand(amount: Amount, source: Source, label?: string | null): Command {
+  return { type: 'value', value: valueOf(amount, source, label) };
+}
 
 /** A lone sign waits for the number that it will belong to, and is not yet an operand. */
 export type Entry = Operand | { kind: 'sign' } | { kind: 'none' };

@@ -1,7 +1,6 @@
 /** The words around a Shape Form's field. */
-import { numeral } from '@/lib/engine/numerals';
 import { decimalNote } from '@/lib/numbers/decimal-note';
-import { localise } from '@/lib/numbers/localise';
+import { localNumeral } from '@/lib/numbers/localise';
 import type { Language } from '@/lib/settings';
 import type { Translate } from '@/lib/translate';
 import type { FormField } from './solve-form';
@@ -33,6 +32,6 @@ export function fieldNote(
   // A diameter typed as the radius orders four times the concrete.
   const diameter =
     role === 'radius' &&
-    t('form.diameter', { number: localise(numeral(reading.amount.times(2)), language) });
+    t('form.diameter', { number: localNumeral(reading.amount.times(2), language) });
   return [decimalNote(reading, language, t), diameter].filter(Boolean).join('\n') || null;
 }

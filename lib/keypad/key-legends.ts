@@ -2,8 +2,8 @@
 import { KEY_COLOURS } from '@/constants/key-colours';
 import { toAmount } from '@/lib/engine/arithmetic';
 import { OPERATOR_SIGNS } from '@/lib/engine/expression';
-import { MINUS, numeral } from '@/lib/engine/numerals';
-import { localise } from '@/lib/numbers/localise';
+import { MINUS } from '@/lib/engine/numerals';
+import { localise, localNumeral } from '@/lib/numbers/localise';
 import type { Language } from '@/lib/settings';
 import type { Translate } from '@/lib/translate';
 import { type BaseKeyId, isDigitKey } from './base-keys';
@@ -48,7 +48,7 @@ export function progKeyLegend(key: ProgKey, language: Language): Legend {
     case 'mem':
       return {
         title: 'MEM',
-        detail: key.memValue && localise(numeral(toAmount(key.memValue)), language),
+        detail: key.memValue && localNumeral(toAmount(key.memValue), language),
       };
     case 'number': {
       const value = localise(key.value, language).replace(/^-/, MINUS);

@@ -1,9 +1,8 @@
 /** The eight programmable keys: what they can hold and what a tap on one sends. */
 import { type ColourIndex, NEUTRAL } from '@/constants/key-colours';
 import { type Amount, PI, toAmount } from '@/lib/engine/arithmetic';
-import type { Command } from '@/lib/engine/calculation';
+import { type Command, valueCommand } from '@/lib/engine/calculation';
 import { OPERATOR_SIGNS } from '@/lib/engine/expression';
-import { valueOf } from '@/lib/engine/operand';
 
 export const KEY_TYPES = ['empty', 'number', 'function', 'mem'] as const;
 export const OPERATIONS = ['add', 'sub', 'mul', 'div', 'sqrt', 'square', 'percent', 'pi'] as const;
@@ -35,7 +34,7 @@ export const FIRST_PROG_KEYS: ProgKey[] = Array.from({ length: 8 }, (_, slot) =>
 export function operationCommand(op: Operation): Command {
   switch (op) {
     case 'pi':
-      return { type: 'value', value: valueOf(PI, 'given') };
+      return valueCommand(PI, 'given');
     case 'sqrt':
     case 'square':
     case 'percent':
@@ -46,7 +45,7 @@ export function operationCommand(op: Operation): Command {
 }
 
 export function recallCommand(result: string): Command {
-  return { type: 'value', value: valueOf(toAmount(result), 'recalled') };
+  return valueCommand(toAmount(result), 'recalled');
 }
 
 /** An Empty key and an empty MEM key have nothing to send. */
@@ -55,7 +54,7 @@ export function progKeyCommand(key: ProgKey): Command | null {
     case 'empty':
       return null;
     case 'number':
-      return { type: 'value', value: valueOf(toAmount(key.value), 'given', key.label) };
+      return valueCommand(toAmount(key.value), 'given', key.label);
     case 'function':
       return operationCommand(key.op);
     case 'mem':

@@ -1,13 +1,13 @@
 /** Copy and paste. The clipboard is touched only here, and only when the user asks. */
 import type { Device } from '@/lib/device/device';
 import { type Amount, isInRange } from '@/lib/engine/arithmetic';
+import { valueCommand } from '@/lib/engine/calculation';
 import { ENTRY_DIGITS } from '@/lib/engine/numerals';
-import { valueOf } from '@/lib/engine/operand';
 import { shownNumeral } from '@/lib/engine/readout';
 import { portable } from '@/lib/numbers/localise';
 import { type NumberProblem, readLongNumber } from '@/lib/numbers/read-number';
 import type { Actions } from './actions';
-import type { AppStore, Message } from './state';
+import { type AppStore, isInputBlocked, type Message } from './state';
 
 export type ClipboardActions = {
   offer: () => void;
@@ -23,7 +23,7 @@ export function createClipboardActions(
   actions: Actions,
   clipboard: Device['clipboard'],
 ): ClipboardActions {
-  const isBlocked = (): boolean => getState().calculation.phase === 'failed';
+  const isBlocked = (): boolean => isInputBlocked(getState());
   const say = (message: Message): void => setState({ message, clipboardOffered: false });
   const refuse = (problem: NumberProblem): void =>
     say(problem === 'empty' ? { code: 'pasteEmpty' } : { code: 'pasteRefused', problem });
@@ -31,7 +31,7 @@ export function createClipboardActions(
   function pasteAmount(amount: Amount): void {
     const rounded = amount.toSignificantDigits(ENTRY_DIGITS);
     if (!isInRange(rounded)) return refuse('outOfRange');
-    actions.send({ type: 'value', value: valueOf(rounded, 'given') });
+    actions.send(valueCommand(rounded, 'given'));
     const wasRefused = getState().message !== null;
     if (!wasRefused && !rounded.equals(amount)) say({ code: 'pasteRounded' });
   }

@@ -39,6 +39,11 @@ export type AppState = {
 
 export type AppStore = StoreApi<AppState>;
 
+/** An error blocks shapes, recent results and the clipboard until C or a digit. */
+export function isInputBlocked({ calculation }: AppState): boolean {
+  return calculation.phase === 'failed';
+}
+
 export function firstState(deviceLanguage: string | null): AppState {
   return {
     calculation: CLEARED,
