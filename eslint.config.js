@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 /** Each layer may import only those after it. */
 const LAYERS = ['app', 'components', 'context', 'lib', 'constants'];
@@ -19,11 +19,18 @@ const noReact = {
   group: ['react', 'react-native*', 'expo*', '@expo/*', '@react-native*'],
   message: 'Rules are kept free of React and of the platform.',
 };
+const importOrder = {
+  groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  named: true,
+};
 const restrict = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'dist-phones', '.expo', 'android', 'ios', 'test-results']),
   expo,
+  { rules: { 'import/order': ['error', importOrder] } },
   { files: PRODUCT_FILES, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -9,7 +9,7 @@ import { AppProvider } from '@/context/AppProvider';
 import { realDevice } from '@/lib/device/real-device';
 
 void preventAutoHideAsync();
-// The fonts load while storage is read. AppWindow waits for them, and copes if they fail.
+// The fonts load while storage is read. RootView waits for them, and copes if they fail.
 loadFonts(FONT_FILES).catch(() => {});
 
 function Oktavo(): ReactNode {

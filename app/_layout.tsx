@@ -1,19 +1,21 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { AppWindow } from '@/components/ui/AppWindow';
-import { useColours } from '@/context/appearance';
+import { AppShell } from '@/components/ui/AppShell';
+import { useThemeColors } from '@/context/theme';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
 
 export default function Routes(): ReactNode {
-  const { page } = useColours();
+  const { background } = useThemeColors();
   return (
-    <AppWindow>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
         <Stack.Screen name="index" />
         {/* An iOS page sheet starts below the top of the window, which misleads keyboard avoidance. */}
         <Stack.Screen name="shape/[id]" options={{ presentation: 'fullScreenModal' }} />
         {/* A swipe back would compete with dragging a key, and would drop the changes. */}
         <Stack.Screen name="rearrange" options={{ gestureEnabled: false }} />
       </Stack>
-    </AppWindow>
+    </AppShell>
   );
 }

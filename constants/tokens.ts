@@ -1,71 +1,71 @@
 /** The design tokens. The light and dark colours have the same roles. */
 const light = {
-  page: '#F0F4F8',
-  sheet: '#FFFFFF',
+  background: '#F0F4F8',
+  surface: '#FFFFFF',
   card: '#FFFFFF',
-  hairline: '#0000001A',
+  divider: '#0000001A',
   outline: '#00000047',
-  ink: '#0B1120',
-  quietInk: '#56657A',
-  accent: '#4F46E5',
-  onAccent: '#FFFFFF',
-  accentTint: '#E0E4FC',
+  text: '#0B1120',
+  textSecondary: '#56657A',
+  primary: '#4F46E5',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E0E4FC',
   danger: '#B91C1C',
-  dangerTint: '#FDE8E8',
+  dangerContainer: '#FDE8E8',
   disabled: '#E2E8F0',
-  glow: '#4F46E514',
+  highlight: '#4F46E514',
   switchTrack: '#8591A3',
   switchThumb: '#FFFFFF',
-  scrim: '#0206178C',
+  backdrop: '#0206178C',
 };
 
 export type Scheme = 'light' | 'dark';
-export type Colours = typeof light;
+export type ThemeColors = typeof light;
 
-const dark: Colours = {
-  page: '#0B1120',
-  sheet: '#131D35',
+const dark: ThemeColors = {
+  background: '#0B1120',
+  surface: '#131D35',
   card: '#1A2540',
-  hairline: '#FFFFFF1A',
+  divider: '#FFFFFF1A',
   outline: '#FFFFFF47',
-  ink: '#F0F4FF',
-  quietInk: '#94A3B8',
-  accent: '#A5B4FC',
-  onAccent: '#0B1120',
-  accentTint: '#252B5C',
+  text: '#F0F4FF',
+  textSecondary: '#94A3B8',
+  primary: '#A5B4FC',
+  onPrimary: '#0B1120',
+  primaryContainer: '#252B5C',
   danger: '#FCA5A5',
-  dangerTint: '#3A1620',
+  dangerContainer: '#3A1620',
   disabled: '#222A3C',
-  glow: '#A5B4FC0F',
+  highlight: '#A5B4FC0F',
   switchTrack: '#64748B',
   switchThumb: '#FFFFFF',
-  scrim: '#000000A6',
+  backdrop: '#000000A6',
 };
 
-export const SCHEME_COLOURS: Record<Scheme, Colours> = { light, dark };
+export const THEME_COLORS: Record<Scheme, ThemeColors> = { light, dark };
 
 /** The display is the same in both schemes. */
-export const DISPLAY_COLOURS = {
+export const DISPLAY_COLORS = {
   gradient: [
-    { offset: 0, colour: '#0F172A' },
-    { offset: 0.55, colour: '#312E81' },
-    { offset: 1, colour: '#4338CA' },
+    { offset: 0, color: '#0F172A' },
+    { offset: 0.55, color: '#312E81' },
+    { offset: 1, color: '#4338CA' },
   ],
-  ground: '#312E81',
-  ink: '#FFFFFF',
-  quietInk: '#C7D2FE',
-  errorInk: '#FECACA',
+  background: '#312E81',
+  text: '#FFFFFF',
+  textSecondary: '#C7D2FE',
+  errorText: '#FECACA',
   tile: '#FFFFFF1F',
   /** Opaque, because on a short display a pill lies over the expression line. */
-  pill: '#45438F',
+  chip: '#45438F',
 };
 
-export const TYPEFACE = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700Bold' };
-export const GAP = { tiny: 4, small: 8, medium: 12, large: 16, wide: 24 };
-export const CORNER = { control: 12, card: 16, panel: 24 };
-export const TOUCH_SIZE = 44;
-export const WIDEST_PAGE = 560;
+export const FONT_FAMILY = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700Bold' };
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const RADIUS = { control: 12, card: 16, panel: 24 };
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_CONTENT_WIDTH = 560;
 /** Beyond this, system text would leave no room for the controls beside it. */
-export const LARGEST_TEXT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 export const PRESSED_OPACITY = 0.6;
-export const UNSEEN_FILL = '#80808001';
+export const NEARLY_TRANSPARENT = '#80808001';

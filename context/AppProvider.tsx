@@ -5,17 +5,17 @@ import type { Device } from '@/lib/device/device';
 import { type App, startApp } from '@/lib/store/start-app';
 import { createTranslate } from '@/lib/translate';
 import { AppContext, useAppState } from './app';
-import { SchemeContext } from './appearance';
-import { WordingContext } from './wording';
+import { SchemeContext } from './theme';
+import { TranslationContext } from './translation';
 
 function Preferences({ children }: PropsWithChildren): ReactNode {
   const theme = useAppState((state) => state.settings.theme);
   const language = useAppState((state) => state.settings.language);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const wording = useMemo(() => ({ language, t: createTranslate(language) }), [language]);
+  const translation = useMemo(() => ({ language, t: createTranslate(language) }), [language]);
   return (
     <SchemeContext value={theme === 'system' ? systemScheme : theme}>
-      <WordingContext value={wording}>{children}</WordingContext>
+      <TranslationContext value={translation}>{children}</TranslationContext>
     </SchemeContext>
   );
 }

@@ -10,7 +10,7 @@ export type RecentResult = {
   result: string;
 };
 
-export const MOST_RECENT_RESULTS = 100;
+export const MAX_RECENT_RESULTS = 100;
 export const OPERANDS_KEPT = 6;
 
 /** Null where = worked nothing out: the number was only typed or recalled. */
@@ -27,5 +27,5 @@ export function lineFor({ last, result }: Finished): RecentResult | null {
 }
 
 export function withNewest(newest: RecentResult[], older: RecentResult[]): RecentResult[] {
-  return [...newest, ...older].slice(0, MOST_RECENT_RESULTS);
+  return [...newest, ...older].slice(0, MAX_RECENT_RESULTS);
 }

@@ -1,12 +1,12 @@
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const THEME_OPTIONS = ['system', 'light', 'dark'] as const;
 export const DISPLAY_SIZES = ['large', 'medium', 'small'] as const;
-export const LANGUAGE_CHOICES = ['sk', 'en'] as const;
+export const LANGUAGE_OPTIONS = ['sk', 'en'] as const;
 
 export type DisplaySize = (typeof DISPLAY_SIZES)[number];
-export type Language = (typeof LANGUAGE_CHOICES)[number];
+export type Language = (typeof LANGUAGE_OPTIONS)[number];
 
 export type Settings = {
-  theme: (typeof THEME_CHOICES)[number];
+  theme: (typeof THEME_OPTIONS)[number];
   displaySize: DisplaySize;
   leftHanded: boolean;
   sound: boolean;
@@ -14,13 +14,13 @@ export type Settings = {
   language: Language;
 };
 
-export function firstSettings(deviceLanguage: string | null): Settings {
+export function initialSettings(deviceLanguage: string | null): Settings {
   return {
     theme: 'system',
     displaySize: 'medium',
     leftHanded: false,
     sound: true,
     haptics: true,
-    language: LANGUAGE_CHOICES.find((language) => language === deviceLanguage) ?? 'en',
+    language: LANGUAGE_OPTIONS.find((language) => language === deviceLanguage) ?? 'en',
   };
 }

@@ -9,7 +9,13 @@ type StringPath = {
 
 export type Translate = (path: StringPath, values?: Record<string, string | number>) => string;
 
+const TRANSLATIONS = { en, sk };
+
+export function decimalSeparator(language: Language): string {
+  return TRANSLATIONS[language].number.decimalSeparator;
+}
+
 export function createTranslate(language: Language): Translate {
-  const i18n = new I18n({ [language]: { en, sk }[language] }, { locale: language });
+  const i18n = new I18n({ [language]: TRANSLATIONS[language] }, { locale: language });
   return (path, values) => i18n.t(path, values);
 }

@@ -1,25 +1,25 @@
 /** Writes the app's icons and splash image: eight keys in two rows, on the display's gradient. */
 import { chromium } from '@playwright/test';
-import { KEY_COLOURS } from '@/constants/key-colours';
-import { DISPLAY_COLOURS } from '@/constants/tokens';
+import { KEY_COLORS } from '@/constants/key-colors';
+import { DISPLAY_COLORS } from '@/constants/tokens';
 import { chromiumOptions } from './chromium';
 
-const KEY_FILLS = KEY_COLOURS.slice(1).map(({ light }) => light.fill);
+const KEY_FILLS = KEY_COLORS.slice(1).map(({ light }) => light.background);
 
 /** On a canvas of 100, centred and `width` wide. */
 function keys(width: number, fill?: string): string {
   const pitch = width / 3.84;
   const [keyWidth, keyHeight, gap] = [pitch * 0.84, pitch * 1.04, pitch * 0.16];
-  return KEY_FILLS.map((colour, index) => {
+  return KEY_FILLS.map((color, index) => {
     const x = 50 - width / 2 + (index % 4) * pitch;
     const y = index < 4 ? 50 - gap / 2 - keyHeight : 50 + gap / 2;
-    return `<rect x="${x}" y="${y}" width="${keyWidth}" height="${keyHeight}" rx="${pitch / 4}" fill="${fill ?? colour}"/>`;
+    return `<rect x="${x}" y="${y}" width="${keyWidth}" height="${keyHeight}" rx="${pitch / 4}" fill="${fill ?? color}"/>`;
   }).join('');
 }
 
-function ground(corner: number): string {
-  const stops = DISPLAY_COLOURS.gradient.map(
-    ({ offset, colour }) => `<stop offset="${offset}" stop-color="${colour}"/>`,
+function background(corner: number): string {
+  const stops = DISPLAY_COLORS.gradient.map(
+    ({ offset, color }) => `<stop offset="${offset}" stop-color="${color}"/>`,
   );
   return `<linearGradient id="ground" x2="1" y2="1">${stops.join('')}</linearGradient>
     <rect width="100" height="100" rx="${corner}" fill="url(#ground)"/>`;
@@ -27,12 +27,12 @@ function ground(corner: number): string {
 
 // Android masks an adaptive icon, and the splash image, to a circle of about 61 across.
 const IMAGES = [
-  { name: 'icon', size: 1024, drawing: ground(0) + keys(72), opaque: true },
-  { name: 'adaptive-background', size: 432, drawing: ground(0), opaque: true },
+  { name: 'icon', size: 1024, drawing: background(0) + keys(72), opaque: true },
+  { name: 'adaptive-background', size: 432, drawing: background(0), opaque: true },
   { name: 'adaptive-foreground', size: 1024, drawing: keys(50) },
-  { name: 'adaptive-monochrome', size: 1024, drawing: keys(50, DISPLAY_COLOURS.ink) },
+  { name: 'adaptive-monochrome', size: 1024, drawing: keys(50, DISPLAY_COLORS.text) },
   { name: 'splash', size: 1024, drawing: keys(76) },
-  { name: 'favicon', size: 96, drawing: ground(22) + keys(80) },
+  { name: 'favicon', size: 96, drawing: background(22) + keys(80) },
 ];
 
 async function makeIcons(): Promise<void> {

@@ -1,8 +1,8 @@
 import { memo, type ReactNode, useCallback } from 'react';
-import { type BlockProps, KeyBlock } from '@/components/keypad/KeyBlock';
 import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
+import { type BlockProps, KeyBlock } from '@/components/keypad/KeyBlock';
 import { useApp, useAppState } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import { BASE_KEY_COMMANDS } from '@/lib/keypad/base-keys';
 import type { KeyGrid } from '@/lib/keypad/grid';
 import { baseKeyName } from '@/lib/keypad/key-legends';
@@ -17,15 +17,15 @@ const BaseKey = memo(function BaseKey({
   grid: KeyGrid;
 }): ReactNode {
   const { actions } = useApp();
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { keyId, position } = placement;
-  const onTap = useCallback(() => actions.send(BASE_KEY_COMMANDS[keyId]), [actions, keyId]);
+  const onPress = useCallback(() => actions.send(BASE_KEY_COMMANDS[keyId]), [actions, keyId]);
   return (
     <TouchKey
       position={position}
       grid={grid}
-      onTap={onTap}
-      name={baseKeyName(keyId, t)}
+      onPress={onPress}
+      accessibilityLabel={baseKeyName(keyId, t)}
       testID={`key-${keyId}`}
     >
       {(cap) => <BaseKeyCap {...cap} placement={placement} />}

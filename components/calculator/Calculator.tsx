@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyEditor } from '@/components/key-editor/KeyEditor';
 import { RecentSheet } from '@/components/recent/RecentSheet';
-import { Underlay } from '@/components/ui/Underlay';
+import { MainContent } from '@/components/ui/MainContent';
 import { useApp, useAppState } from '@/context/app';
-import { Panes } from './Panes';
-import { PasteQuestion } from './PasteQuestion';
+import { CalculatorPanes } from './CalculatorPanes';
+import { PasteDialog } from './PasteDialog';
 import { useHardwareKeyboard } from './use-hardware-keyboard';
 
 /** The sound is loaded once the start is over, so that the keypad does not wait for it. */
-const SETTLED_MS = 500;
+const PRELOAD_DELAY_MS = 500;
 
 /** The home screen, with whichever sheet or dialog is open over it. */
 export function Calculator(): ReactNode {
@@ -20,21 +20,21 @@ export function Calculator(): ReactNode {
   const overlay = useAppState((state) => state.overlay);
   useHardwareKeyboard(useIsFocused() && overlay === null);
   useEffect(() => {
-    const idle = setTimeout(feedback.prepare, SETTLED_MS);
+    const idle = setTimeout(feedback.prepare, PRELOAD_DELAY_MS);
     return () => clearTimeout(idle);
   }, [feedback]);
 
   return (
     <>
-      <Underlay covered={overlay !== null} style={[styles.safeArea, insets]}>
-        <Panes />
-      </Underlay>
+      <MainContent covered={overlay !== null} style={[styles.safeArea, insets]}>
+        <CalculatorPanes />
+      </MainContent>
       {overlay?.kind === 'keyEditor' && (
         <KeyEditor key={overlay.progKey.slot} original={overlay.progKey} />
       )}
       {overlay?.kind === 'recentResults' && <RecentSheet />}
-      {overlay?.kind === 'pasteQuestion' && (
-        <PasteQuestion decimal={overlay.asDecimal} thousands={overlay.asThousands} />
+      {overlay?.kind === 'pasteDialog' && (
+        <PasteDialog decimal={overlay.asDecimal} thousands={overlay.asThousands} />
       )}
     </>
   );

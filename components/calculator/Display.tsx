@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GradientPanel } from '@/components/ui/GradientPanel';
 import { suppressClick } from '@/components/ui/suppress-click';
-import { GAP, TOUCH_SIZE } from '@/constants/tokens';
+import { MIN_TOUCH_SIZE, SPACE } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
-import { HOLD_MS } from '@/lib/keypad/press-tracker';
+import { LONG_PRESS_MS } from '@/lib/keypad/press-tracker';
 import type { Size } from '@/lib/layout/calculator-layout';
-import { layOutDisplay, LINE_SPACING } from '@/lib/layout/display-layout';
+import { getDisplayLayout, LINE_SPACING } from '@/lib/layout/display-layout';
 import { DisplayButtons } from './DisplayButtons';
 import { DisplayMessages } from './DisplayMessages';
 import { ExpressionLine } from './ExpressionLine';
@@ -18,27 +18,27 @@ export function Display({ size, margin }: { size: Size; margin: number }): React
   const { clipboard } = useApp();
   const setting = useAppState((state) => state.settings.displaySize);
   const { compact, inset, padding, lineWidth, expressionSize, resultSize, subtotalSize } =
-    layOutDisplay(size, setting);
-  const isUnderPills = useAppState((state) => compact && state.clipboardOffered);
-  const buttonsEnd = inset + TOUCH_SIZE;
-  const flank = compact ? buttonsEnd + GAP.small - padding : 0;
+    getDisplayLayout(size, setting);
+  const isUnderPills = useAppState((state) => compact && state.clipboardMenuOpen);
+  const buttonsEnd = inset + MIN_TOUCH_SIZE;
+  const flank = compact ? buttonsEnd + SPACE.sm - padding : 0;
   return (
     <GradientPanel style={[size, { margin }]}>
       <Pressable
         testID="display"
         accessible={false}
         tabIndex={-1}
-        delayLongPress={HOLD_MS}
-        onLongPress={clipboard.offer}
-        onPressIn={clipboard.withdraw}
+        delayLongPress={LONG_PRESS_MS}
+        onLongPress={clipboard.openMenu}
+        onPressIn={clipboard.closeMenu}
         onTouchEnd={suppressClick}
         style={[styles.lines, { paddingHorizontal: padding, paddingVertical: inset }]}
       >
         <View
           style={[
             styles.line,
-            compact && { height: TOUCH_SIZE, marginHorizontal: flank },
-            isUnderPills && styles.unseen,
+            compact && { height: MIN_TOUCH_SIZE, marginHorizontal: flank },
+            isUnderPills && styles.invisible,
           ]}
         >
           <ExpressionLine width={lineWidth - 2 * flank} size={expressionSize} />
@@ -46,12 +46,12 @@ export function Display({ size, margin }: { size: Size; margin: number }): React
         <View style={[styles.line, compact ? styles.rest : { height: resultSize * 1.15 }]}>
           <ResultLine width={lineWidth} size={resultSize} />
         </View>
-        <View style={[styles.line, { height: subtotalSize * LINE_SPACING + GAP.tiny }]}>
+        <View style={[styles.line, { height: subtotalSize * LINE_SPACING + SPACE.xs }]}>
           <SubtotalLine width={lineWidth} size={subtotalSize} />
         </View>
       </Pressable>
       <DisplayButtons inset={inset} />
-      <DisplayMessages top={compact ? 0 : buttonsEnd - GAP.tiny} />
+      <DisplayMessages top={compact ? 0 : buttonsEnd - SPACE.xs} />
     </GradientPanel>
   );
 }
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   line: { justifyContent: 'center' },
-  unseen: { opacity: 0 },
+  invisible: { opacity: 0 },
   rest: { flex: 1 },
 });

@@ -1,40 +1,40 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { IconTile } from '@/components/ui/IconTile';
-import { Tappable } from '@/components/ui/Tappable';
-import { DISPLAY_COLOURS, GAP, TOUCH_SIZE, TYPEFACE } from '@/constants/tokens';
+import { IconButton } from '@/components/ui/IconButton';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { DISPLAY_COLORS, FONT_FAMILY, MIN_TOUCH_SIZE, SPACE } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 
-const TILE_PAINT = { fill: DISPLAY_COLOURS.tile, ink: DISPLAY_COLOURS.ink };
+const BUTTON_COLORS = { background: DISPLAY_COLORS.tile, text: DISPLAY_COLORS.text };
 
-function Offer({
+function ActionChip({
   action,
   onPress,
 }: {
   action: 'undo' | 'copy' | 'paste';
   onPress: () => void;
 }): ReactNode {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
-    <Tappable testID={action} onPress={onPress} style={styles.offer}>
-      <Text allowFontScaling={false} style={styles.offerText}>
+    <PressableOpacity testID={action} onPress={onPress} style={styles.chip}>
+      <Text allowFontScaling={false} style={styles.chipText}>
         {t(`display.${action}`)}
       </Text>
-    </Tappable>
+    </PressableOpacity>
   );
 }
 
-function Offers(): ReactNode {
+function ActionChips(): ReactNode {
   const { actions, clipboard } = useApp();
-  const offersClipboard = useAppState((state) => state.clipboardOffered);
+  const offersClipboard = useAppState((state) => state.clipboardMenuOpen);
   const offersUndo = useAppState((state) => state.undoable !== null);
-  if (!offersClipboard) return offersUndo && <Offer action="undo" onPress={actions.undo} />;
+  if (!offersClipboard) return offersUndo && <ActionChip action="undo" onPress={actions.undo} />;
   return (
     <>
-      <Offer action="copy" onPress={clipboard.copy} />
-      <Offer action="paste" onPress={clipboard.paste} />
+      <ActionChip action="copy" onPress={clipboard.copy} />
+      <ActionChip action="paste" onPress={clipboard.paste} />
     </>
   );
 }
@@ -42,24 +42,24 @@ function Offers(): ReactNode {
 /** The top of the display: recent results, settings, and between them Undo or Copy and Paste. */
 export function DisplayButtons({ inset }: { inset: number }): ReactNode {
   const { actions } = useApp();
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <View style={[styles.row, { padding: inset }]}>
-      <IconTile
+      <IconButton
         icon="time-outline"
         label={t('recent.title')}
         testID="open-recent"
-        paint={TILE_PAINT}
+        colors={BUTTON_COLORS}
         onPress={() => actions.openOverlay({ kind: 'recentResults' })}
       />
-      <View style={styles.offers}>
-        <Offers />
+      <View style={styles.chips}>
+        <ActionChips />
       </View>
-      <IconTile
+      <IconButton
         icon="settings-outline"
         label={t('settings.title')}
         testID="open-settings"
-        paint={TILE_PAINT}
+        colors={BUTTON_COLORS}
         onPress={() => router.navigate('/settings')}
       />
     </View>
@@ -68,19 +68,19 @@ export function DisplayButtons({ inset }: { inset: number }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'box-none' },
-  offers: {
+  chips: {
     flex: 1,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: GAP.tiny,
+    gap: SPACE.xs,
     pointerEvents: 'box-none',
   },
-  offer: {
-    height: TOUCH_SIZE,
+  chip: {
+    height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: GAP.large,
-    borderRadius: TOUCH_SIZE / 2,
-    backgroundColor: DISPLAY_COLOURS.pill,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: DISPLAY_COLORS.chip,
   },
-  offerText: { fontFamily: TYPEFACE.bold, fontSize: 14, color: DISPLAY_COLOURS.ink },
+  chipText: { fontFamily: FONT_FAMILY.bold, fontSize: 14, color: DISPLAY_COLORS.text },
 });

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useApp, useAppState } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import { DisplaySnackbar } from './DisplaySnackbar';
 
 /** The storage notice, which waits for its OK, and short messages, which leave by themselves. */
 export function DisplayMessages({ top }: { top: number }): ReactNode {
   const { actions } = useApp();
-  const { t } = useWording();
+  const { t } = useTranslation();
   const hasNotice = useAppState((state) => state.storageNotice);
   const message = useAppState((state) => state.message);
   if (message) {
-    const reason = message.code === 'pasteRefused' ? t(`number.${message.problem}`) : '';
+    const reason = message.code === 'pasteRefused' ? t(`number.${message.error}`) : '';
     const text = t(`message.${message.code}`, { reason });
     return (
       <DisplaySnackbar
@@ -28,7 +28,7 @@ export function DisplayMessages({ top }: { top: number }): ReactNode {
       testID="notice"
       top={top}
       text={t('message.storageNotice')}
-      acknowledgement={t('message.ok')}
+      actionLabel={t('message.ok')}
       onDismiss={actions.dismissStorageNotice}
     />
   );

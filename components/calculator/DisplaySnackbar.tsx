@@ -1,47 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { PaperTheme } from '@/components/ui/PaperTheme';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { CORNER } from '@/constants/tokens';
+import { RADIUS } from '@/constants/tokens';
 
 type Props = {
   text: string;
   top: number;
   /** The label of a button that the snackbar waits for. */
-  acknowledgement?: string;
+  actionLabel?: string;
   onDismiss: () => void;
   testID: string;
 };
 
-const GLANCE_MS = 1500;
+const MIN_DURATION_MS = 1500;
 const READING_MS_PER_CHARACTER = 70;
 
-export function DisplaySnackbar({ text, top, acknowledgement, ...props }: Props): ReactNode {
+export function DisplaySnackbar({ text, top, actionLabel, ...props }: Props): ReactNode {
   useAnnouncement(text);
   return (
-    <PaperTheme>
-      <Snackbar
-        {...props}
-        visible
-        action={
-          acknowledgement
-            ? { label: acknowledgement, testID: 'notice-ok', contentStyle: styles.button }
-            : undefined
-        }
-        duration={acknowledgement ? Infinity : GLANCE_MS + text.length * READING_MS_PER_CHARACTER}
-        maxFontSizeMultiplier={1.2}
-        wrapperStyle={[styles.place, { top }]}
-        style={styles.snackbar}
-      >
-        {text}
-      </Snackbar>
-    </PaperTheme>
+    <Snackbar
+      {...props}
+      visible
+      action={
+        actionLabel
+          ? { label: actionLabel, testID: 'notice-ok', contentStyle: styles.button }
+          : undefined
+      }
+      duration={actionLabel ? Infinity : MIN_DURATION_MS + text.length * READING_MS_PER_CHARACTER}
+      maxFontSizeMultiplier={1.2}
+      wrapperStyle={[styles.wrapper, { top }]}
+      style={styles.snackbar}
+    >
+      {text}
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: 'auto', paddingBottom: 0, paddingHorizontal: 0 },
-  snackbar: { borderRadius: CORNER.card },
+  wrapper: { bottom: 'auto', paddingBottom: 0, paddingHorizontal: 0 },
+  snackbar: { borderRadius: RADIUS.card },
   button: { height: 44 },
 });

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FittedLine } from '@/components/ui/FittedLine';
-import { DISPLAY_COLOURS } from '@/constants/tokens';
+import { AutoFitText } from '@/components/ui/AutoFitText';
+import { DISPLAY_COLORS } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import { LINE_SPACING } from '@/lib/layout/display-layout';
 import { expressionEms } from '@/lib/layout/expression-width';
 import { WrittenCalculation } from './WrittenCalculation';
@@ -11,15 +11,15 @@ import { WrittenCalculation } from './WrittenCalculation';
 /** The whole calculation. The scroller is mirrored, so that it rests at the end as the line grows. */
 export function ExpressionLine({ width, size }: { width: number; size: number }): ReactNode {
   const { store } = useApp();
-  const { t } = useWording();
+  const { t } = useTranslation();
   const overflows = useAppState(({ calculation }) => expressionEms(calculation) * size > width);
-  const scroller = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const isScrolledBack = useRef(false);
   useEffect(
     () =>
       store.subscribe((state, previous) => {
         if (isScrolledBack.current && state.calculation !== previous.calculation) {
-          scroller.current?.scrollTo({ x: 0, animated: false });
+          scrollView.current?.scrollTo({ x: 0, animated: false });
         }
       }),
     [store],
@@ -28,18 +28,18 @@ export function ExpressionLine({ width, size }: { width: number; size: number })
     <View style={[styles.row, { height: Math.ceil(size * LINE_SPACING) + 2 }]}>
       {/* Without it, 18.55 cut by the edge would read as 8.55. */}
       {overflows && (
-        <FittedLine
+        <AutoFitText
           aria-hidden
           testID="expression-more"
           text="…"
           weight="medium"
-          colour={DISPLAY_COLOURS.quietInk}
+          color={DISPLAY_COLORS.textSecondary}
           width={width}
           size={size}
         />
       )}
       <ScrollView
-        ref={scroller}
+        ref={scrollView}
         horizontal
         role="group"
         aria-label={t('display.expression')}
@@ -49,7 +49,7 @@ export function ExpressionLine({ width, size }: { width: number; size: number })
         onScroll={({ nativeEvent }) => {
           isScrolledBack.current = nativeEvent.contentOffset.x > 0;
         }}
-        style={styles.scroller}
+        style={styles.scrollView}
       >
         <View testID="expression" style={styles.line}>
           <WrittenCalculation size={size} />
@@ -61,6 +61,6 @@ export function ExpressionLine({ width, size }: { width: number; size: number })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  scroller: { flex: 1, alignSelf: 'stretch', transform: [{ scaleX: -1 }] },
+  scrollView: { flex: 1, alignSelf: 'stretch', transform: [{ scaleX: -1 }] },
   line: { flexDirection: 'row', alignItems: 'center', transform: [{ scaleX: -1 }] },
 });

@@ -11,7 +11,7 @@ export type KeyCellProps = PropsWithChildren<{
 }>;
 
 /** A key that is held for long still acts on release. The default gives up after half a second. */
-const LONGEST_PRESS_MS = 600_000;
+const MAX_PRESS_MS = 600_000;
 
 /**
  * Reports a phone's fingers on one key to the press tracker. Each key has a native gesture of its
@@ -24,7 +24,7 @@ export function KeyCell({ target, testID, ...view }: KeyCellProps): ReactNode {
       Gesture.Tap()
         .runOnJS(true)
         .withTestId(testID)
-        .maxDuration(LONGEST_PRESS_MS)
+        .maxDuration(MAX_PRESS_MS)
         .onBegin(() => presses.down(target))
         .onTouchesDown(({ numberOfTouches, changedTouches }) => {
           // A second thumb on the same key, as in 100, joins the gesture instead of beginning one.

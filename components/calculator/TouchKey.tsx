@@ -1,23 +1,23 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { assistiveProps } from '@/components/keypad/assistive-props';
+import { accessibilityProps } from '@/components/keypad/accessibility-props';
 import type { CapProps } from '@/components/keypad/KeyCap';
 import { useApp } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import { capSize, cellAt, type KeyGrid } from '@/lib/keypad/grid';
 import type { PressTarget } from '@/lib/keypad/press-tracker';
 import { KeyCell } from './KeyCell';
 import { MirrorTurn } from './MirrorTurn';
-import { createPressedLook } from './pressed-look';
+import { createPressedStyle } from './pressed-style';
 
 type Props = {
   position: number;
   grid: KeyGrid;
-  name: string;
+  accessibilityLabel: string;
   testID: string;
-  /** These two must keep their identity: a press in progress is known by it. */
-  onTap: () => void;
-  onHold?: () => void;
+  /** The two handlers must be stable, because the press tracker knows a key by them. */
+  onPress: () => void;
+  onLongPress?: () => void;
   children: (cap: CapProps) => ReactNode;
 };
 
@@ -25,41 +25,35 @@ type Props = {
 export function TouchKey({
   position,
   grid,
-  name,
+  accessibilityLabel,
   testID,
-  onTap,
-  onHold,
+  onPress,
+  onLongPress,
   children,
 }: Props): ReactNode {
   const { presses } = useApp();
-  const { t } = useWording();
-  const [look] = useState(createPressedLook);
+  const { t } = useTranslation();
+  const [pressedStyle] = useState(createPressedStyle);
   const target = useMemo(
-    (): PressTarget => ({
-      onTap,
-      onHold,
-      showPressed: look.show,
-    }),
-    [onTap, onHold, look],
+    (): PressTarget => ({ onPress, onLongPress, showPressed: pressedStyle.show }),
+    [onPress, onLongPress, pressedStyle],
   );
   const cell = cellAt(position, grid);
-  const assistive = assistiveProps(
-    {
-      name,
-      onActivate: () => presses.activate(target),
-      onEdit: onHold && (() => presses.hold(target)),
-    },
-    t,
-  );
-  const drawn = children({ ...assistive, testID, ref: look.attach, size: capSize(cell, grid) });
-
-  // Most starts never change hands, and so do not pay for twenty-seven animated views.
-  const [hand, setHand] = useState<boolean | 'changed'>(grid.mirrored);
-  if (hand === !grid.mirrored) setHand('changed');
+  const accessibility = accessibilityProps(accessibilityLabel, {
+    press: { label: t('key.press'), run: () => presses.activate(target) },
+    longPress: onLongPress && { label: t('key.edit'), run: () => presses.hold(target) },
+  });
 
   return (
     <KeyCell target={target} testID={testID} style={[styles.cell, cell, { padding: grid.gap / 2 }]}>
-      {hand === 'changed' ? <MirrorTurn mirrored={grid.mirrored}>{drawn}</MirrorTurn> : drawn}
+      <MirrorTurn>
+        {children({
+          ...accessibility,
+          testID,
+          ref: pressedStyle.attach,
+          size: capSize(cell, grid),
+        })}
+      </MirrorTurn>
     </KeyCell>
   );
 }

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { DISPLAY_COLOURS, TYPEFACE } from '@/constants/tokens';
+import { DISPLAY_COLORS, FONT_FAMILY } from '@/constants/tokens';
 import { useAppState } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import type { Link } from '@/lib/engine/chain';
 import { type Piece, writeExpression, writeLinks } from '@/lib/engine/expression';
 import { LABEL_CHIP } from '@/lib/layout/expression-width';
-import { localisePiece } from '@/lib/numbers/localise';
+import { localizePiece } from '@/lib/numbers/localize';
 
 type Sized = { size: number };
 
@@ -14,7 +14,7 @@ type Sized = { size: number };
 const RUN_LENGTH = 10;
 
 function Pieces({ pieces, size }: Sized & { pieces: Piece[] }): ReactNode {
-  const { language } = useWording();
+  const { language } = useTranslation();
   const chip = {
     fontSize: size * LABEL_CHIP.scale,
     paddingHorizontal: size * LABEL_CHIP.padding,
@@ -26,7 +26,7 @@ function Pieces({ pieces, size }: Sized & { pieces: Piece[] }): ReactNode {
       allowFontScaling={false}
       style={[styles.text, typeof piece === 'string' ? { fontSize: size } : [styles.label, chip]]}
     >
-      {localisePiece(piece, language)}
+      {localizePiece(piece, language)}
     </Text>
   ));
 }
@@ -62,14 +62,14 @@ export function WrittenCalculation({ size }: Sized): ReactNode {
 
 const styles = StyleSheet.create({
   text: {
-    fontFamily: TYPEFACE.medium,
+    fontFamily: FONT_FAMILY.medium,
     fontVariant: ['tabular-nums'],
     includeFontPadding: false,
-    color: DISPLAY_COLOURS.quietInk,
+    color: DISPLAY_COLORS.textSecondary,
   },
   label: {
     overflow: 'hidden',
-    color: DISPLAY_COLOURS.ink,
-    backgroundColor: DISPLAY_COLOURS.tile,
+    color: DISPLAY_COLORS.text,
+    backgroundColor: DISPLAY_COLORS.tile,
   },
 });

@@ -1,95 +1,90 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ColourSwatches } from '@/components/keypad/ColourSwatches';
-import { PREVIEW_SIZE } from '@/components/keypad/KeyCap';
-import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
+import { ColorSwatches } from '@/components/keypad/ColorSwatches';
+import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { FormScroller } from '@/components/ui/FormScroller';
-import { Segments } from '@/components/ui/Segments';
-import { SheetHeading } from '@/components/ui/SheetHeading';
-import { TextButton } from '@/components/ui/TextButton';
-import { Words } from '@/components/ui/Words';
-import { GAP } from '@/constants/tokens';
+import { Button } from '@/components/ui/Button';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SheetHeader } from '@/components/ui/SheetHeader';
+import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { useWording } from '@/context/wording';
-import { checkDraft, draftFrom, type KeyDraft } from '@/lib/keypad/key-draft';
+import { useTranslation } from '@/context/translation';
+import { draftFrom, type KeyDraft, validateDraft } from '@/lib/keypad/key-draft';
 import { emptyKey, KEY_TYPES, type ProgKey } from '@/lib/keypad/prog-keys';
+import { KeyPreview } from './KeyPreview';
 import { NumberFields } from './NumberFields';
 import { OperationPicker } from './OperationPicker';
 
 export function KeyEditor({ original }: { original: ProgKey }): ReactNode {
   const { actions } = useApp();
-  const { t, language } = useWording();
+  const { t, language } = useTranslation();
   const [draft, setDraft] = useState(() => draftFrom(original, language));
   const [refusedSaves, setRefusedSaves] = useState(0);
-  const { key, problems } = checkDraft(draft, original, language);
+  const validation = validateDraft(draft, original, language);
+  const { key } = validation;
   const title = t('key.numbered', { number: original.slot + 1 });
   const change = (part: Partial<KeyDraft>): void =>
     setDraft((current) => ({ ...current, ...part }));
 
-  function keep(saved: ProgKey): void {
+  function save(saved: ProgKey): void {
     actions.saveProgKey(saved);
     actions.closeOverlay();
   }
 
   return (
     <BottomSheet title={title} onDismiss={actions.closeOverlay}>
-      <FormScroller>
-        <SheetHeading title={title} hint={t('editor.hint')}>
-          <View aria-hidden style={PREVIEW_SIZE}>
-            <ProgKeyCap testID="editor-preview" progKey={key} size={PREVIEW_SIZE} />
-          </View>
-        </SheetHeading>
-        <Segments
-          name={t('editor.type')}
-          choices={KEY_TYPES}
-          chosen={draft.type}
-          labelOf={(type) => t(`keyType.${type}`)}
-          onChoose={(type) => change({ type })}
+      <FormScrollView>
+        <SheetHeader title={title} hint={t('editor.hint')}>
+          <KeyPreview progKey={key} colorIndex={draft.colorIndex} />
+        </SheetHeader>
+        <SegmentedControl
+          accessibilityLabel={t('editor.type')}
+          options={KEY_TYPES}
+          value={draft.type}
+          getLabel={(type) => t(`keyType.${type}`)}
+          onChange={(type) => change({ type })}
           testIDPrefix="type"
         />
         {draft.type === 'number' && (
           <NumberFields
             draft={draft}
-            problems={problems}
+            validation={validation}
             refusedSaves={refusedSaves}
             onChange={change}
           />
         )}
         {draft.type === 'function' && (
-          <OperationPicker chosen={draft.op} onChoose={(op) => change({ op })} />
+          <OperationPicker value={draft.op} onChange={(op) => change({ op })} />
         )}
         {(draft.type === 'mem' || draft.type === 'empty') && (
-          <Words kind="small" tone="quietInk">
+          <AppText variant="small" color="textSecondary">
             {t(draft.type === 'mem' ? 'editor.aboutMemory' : 'editor.aboutEmpty')}
-          </Words>
+          </AppText>
         )}
-        <ColourSwatches
-          chosen={draft.colorIndex}
-          onChoose={(colorIndex) => change({ colorIndex })}
-        />
-      </FormScroller>
+        <ColorSwatches value={draft.colorIndex} onChange={(colorIndex) => change({ colorIndex })} />
+      </FormScrollView>
       <View style={styles.actions}>
-        <TextButton
-          look="danger"
+        <Button
+          variant="danger"
           label={t('editor.clear')}
           testID="editor-clear"
           style={styles.action}
-          onPress={() => keep(emptyKey(original.slot))}
+          onPress={() => save(emptyKey(original.slot))}
         />
-        <TextButton
-          look="outlined"
+        <Button
+          variant="outlined"
           label={t('common.cancel')}
           testID="editor-cancel"
           style={styles.action}
           onPress={actions.closeOverlay}
         />
-        <TextButton
-          look="filled"
+        <Button
+          variant="filled"
           label={t('editor.save')}
           testID="editor-save"
           style={styles.action}
-          onPress={() => (problems ? setRefusedSaves(refusedSaves + 1) : keep(key))}
+          onPress={() => (key ? save(key) : setRefusedSaves(refusedSaves + 1))}
         />
       </View>
     </BottomSheet>
@@ -99,9 +94,9 @@ export function KeyEditor({ original }: { original: ProgKey }): ReactNode {
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    gap: GAP.small,
-    paddingHorizontal: GAP.large,
-    paddingTop: GAP.small,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
   },
   action: { flex: 1, paddingHorizontal: 0 },
 });

@@ -1,94 +1,94 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { LabelledField, FieldRows } from '@/components/ui/LabelledField';
-import { Tappable } from '@/components/ui/Tappable';
-import { TextButton } from '@/components/ui/TextButton';
-import { Words } from '@/components/ui/Words';
-import { TOUCH_SIZE } from '@/constants/tokens';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { FieldGrid, TextField } from '@/components/ui/TextField';
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { useAppState } from '@/context/app';
-import { useWording } from '@/context/wording';
-import { ENTRY_DIGITS, numeral } from '@/lib/engine/numerals';
+import { useTranslation } from '@/context/translation';
+import { ENTRY_DIGITS, formatAmount } from '@/lib/engine/format';
 import { amountOf } from '@/lib/engine/operand';
 import { shownOperand } from '@/lib/engine/readout';
-import type { DraftProblems, KeyDraft } from '@/lib/keypad/key-draft';
-import { labelLength, LONGEST_LABEL } from '@/lib/keypad/key-label';
-import { decimalNote } from '@/lib/numbers/decimal-note';
-import { localise, portable } from '@/lib/numbers/localise';
-import { isUnfinished, readNumber, withOppositeSign } from '@/lib/numbers/read-number';
+import type { DraftValidation, KeyDraft } from '@/lib/keypad/key-draft';
+import { labelLength, MAX_LABEL_LENGTH } from '@/lib/keypad/key-label';
+import { localize, toPlainNumber } from '@/lib/numbers/localize';
+import { decimalHelperText } from '@/lib/numbers/number-messages';
+import { isUnfinished, withOppositeSign } from '@/lib/numbers/parse-number';
 
 type Props = {
   draft: KeyDraft;
-  problems: DraftProblems | null;
+  validation: DraftValidation;
   /** Each one sends the focus to the field at fault. */
   refusedSaves: number;
   onChange: (part: Partial<KeyDraft>) => void;
 };
 
-export function NumberFields({ draft, problems, refusedSaves, onChange }: Props): ReactNode {
-  const { t, language } = useWording();
+export function NumberFields({ draft, validation, refusedSaves, onChange }: Props): ReactNode {
+  const { t, language } = useTranslation();
   const valueInput = useRef<TextInput>(null);
   const labelInput = useRef<TextInput>(null);
   const shown = shownOperand(useAppState((state) => state.calculation));
-  const offered = shown && numeral(amountOf(shown), ENTRY_DIGITS);
-  const reading = readNumber(draft.valueText, language);
-  const valueProblem = refusedSaves > 0 || !isUnfinished(draft.valueText) ? problems?.value : null;
+  const offered = shown && formatAmount(amountOf(shown), ENTRY_DIGITS);
+  const { value, isLabelTooLong } = validation;
+  const showsValueError = !value.ok && (refusedSaves > 0 || !isUnfinished(draft.valueText));
 
-  const focusFault = useEffectEvent(() => {
-    if (problems) (problems.value ? valueInput : labelInput).current?.focus();
+  const focusInvalidField = useEffectEvent(() => {
+    if (!validation.key) (value.ok ? labelInput : valueInput).current?.focus();
   });
   useEffect(() => {
-    if (refusedSaves > 0) focusFault();
+    if (refusedSaves > 0) focusInvalidField();
   }, [refusedSaves]);
 
   const signButton = (
-    <Tappable
+    <PressableOpacity
       testID="editor-sign"
       aria-label={t('key.sign')}
       onPress={() => onChange({ valueText: withOppositeSign(draft.valueText) })}
       style={styles.sign}
     >
-      <Words kind="title" tone="accent">
+      <AppText variant="title" color="primary">
         ±
-      </Words>
-    </Tappable>
+      </AppText>
+    </PressableOpacity>
   );
 
   return (
     <>
-      <FieldRows>
-        <LabelledField
+      <FieldGrid>
+        <TextField
           label={t('editor.value')}
           testID="editor-value"
-          ground="sheet"
+          background="surface"
           inputRef={valueInput}
           inputMode="decimal"
           returnKeyType="next"
           value={draft.valueText}
           onChangeText={(valueText) => onChange({ valueText })}
           onSubmitEditing={() => labelInput.current?.focus()}
-          problem={valueProblem ? t(`number.${valueProblem}`) : null}
-          note={reading.ok ? decimalNote(reading, language, t) : null}
-          accessory={signButton}
+          error={showsValueError ? t(`number.${value.error}`) : null}
+          helperText={value.ok ? decimalHelperText(value, language, t) : null}
+          right={signButton}
         />
-        <LabelledField
+        <TextField
           label={t('editor.label')}
           testID="editor-label"
-          ground="sheet"
+          background="surface"
           inputRef={labelInput}
           returnKeyType="done"
           value={draft.labelText}
           onChangeText={(labelText) => onChange({ labelText })}
-          problem={problems?.labelTooLong ? t('editor.labelTooLong') : null}
-          note={`${labelLength(draft.labelText)}/${LONGEST_LABEL}`}
+          error={isLabelTooLong ? t('editor.labelTooLong') : null}
+          helperText={`${labelLength(draft.labelText)}/${MAX_LABEL_LENGTH}`}
         />
-      </FieldRows>
+      </FieldGrid>
       {offered !== null && (
-        <TextButton
-          look="tinted"
-          label={t('editor.use', { number: localise(offered, language) })}
+        <Button
+          variant="tinted"
+          label={t('editor.use', { number: localize(offered, language) })}
           testID="editor-use"
-          onPress={() => onChange({ valueText: portable(offered, language) })}
-          style={styles.offer}
+          onPress={() => onChange({ valueText: toPlainNumber(offered, language) })}
+          style={styles.chip}
         />
       )}
     </>
@@ -96,6 +96,11 @@ export function NumberFields({ draft, problems, refusedSaves, onChange }: Props)
 }
 
 const styles = StyleSheet.create({
-  sign: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  offer: { alignSelf: 'flex-start', borderRadius: TOUCH_SIZE / 2, marginTop: -8 },
+  sign: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  chip: { alignSelf: 'flex-start', borderRadius: MIN_TOUCH_SIZE / 2, marginTop: -8 },
 });

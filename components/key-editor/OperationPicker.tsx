@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
-import { CORNER, GAP } from '@/constants/tokens';
-import { colouredStyles } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { AppText } from '@/components/ui/AppText';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
 import { type Operation, OPERATION_SIGNS, OPERATIONS } from '@/lib/keypad/prog-keys';
-import { localise } from '@/lib/numbers/localise';
+import { localize } from '@/lib/numbers/localize';
 
 const OPERATION_EXAMPLES: Record<Operation, string> = {
   add: '8 + 2 = 10',
@@ -19,49 +19,53 @@ const OPERATION_EXAMPLES: Record<Operation, string> = {
   pi: '3.14159265358979',
 };
 
-type Props = { chosen: Operation; onChoose: (operation: Operation) => void };
+type Props = { value: Operation; onChange: (operation: Operation) => void };
 
-export function OperationPicker({ chosen, onChoose }: Props): ReactNode {
+export function OperationPicker({ value, onChange }: Props): ReactNode {
   const styles = useStyles();
-  const { t, language } = useWording();
+  const { t, language } = useTranslation();
   return (
     <>
       <View role="radiogroup" aria-label={t('editor.operation')} style={styles.options}>
         {OPERATIONS.map((operation) => (
-          <Tappable
+          <PressableOpacity
             key={operation}
             testID={`op-${operation}`}
-            onPress={() => onChoose(operation)}
-            style={[styles.option, operation === chosen && styles.chosen]}
+            onPress={() => onChange(operation)}
+            style={[styles.option, operation === value && styles.value]}
             role="radio"
             aria-label={t(`operation.${operation}`)}
-            aria-checked={operation === chosen}
+            aria-checked={operation === value}
           >
-            <Words kind="title" tone={operation === chosen ? 'accent' : 'ink'} style={styles.sign}>
+            <AppText
+              variant="title"
+              color={operation === value ? 'primary' : 'text'}
+              style={styles.sign}
+            >
               {OPERATION_SIGNS[operation]}
-            </Words>
-          </Tappable>
+            </AppText>
+          </PressableOpacity>
         ))}
       </View>
-      <Words kind="small" tone="quietInk">
-        {`${t(`operation.${chosen}`)}: ${localise(OPERATION_EXAMPLES[chosen], language)}`}
-      </Words>
+      <AppText variant="small" color="textSecondary">
+        {`${t(`operation.${value}`)}: ${localize(OPERATION_EXAMPLES[value], language)}`}
+      </AppText>
     </>
   );
 }
 
-const useStyles = colouredStyles((colours) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
+const useStyles = themedStyles((colors) => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   option: {
     flexBasis: '21%',
     flexGrow: 1,
     minHeight: 48,
     justifyContent: 'center',
     borderWidth: 1,
-    borderColor: colours.hairline,
-    borderRadius: CORNER.control,
-    backgroundColor: colours.card,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.card,
   },
-  chosen: { borderWidth: 2, borderColor: colours.accent, backgroundColor: colours.accentTint },
+  value: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   sign: { fontSize: 20, textAlign: 'center' },
 }));

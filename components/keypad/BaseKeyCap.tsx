@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { FittedLine } from '@/components/ui/FittedLine';
-import { Glyph } from '@/components/ui/Glyph';
-import { useScheme } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { AutoFitText } from '@/components/ui/AutoFitText';
+import { Icon } from '@/components/ui/Icon';
+import { useThemeScheme } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
 import { isDigitKey } from '@/lib/keypad/base-keys';
+import { baseKeyColors } from '@/lib/keypad/key-colors';
 import { baseKeySign } from '@/lib/keypad/key-legends';
-import { baseKeyPaint } from '@/lib/keypad/key-paint';
 import type { Placement } from '@/lib/keypad/placements';
 import { type CapProps, KeyCap } from './KeyCap';
 
@@ -14,19 +14,19 @@ const OPERATOR_ENLARGEMENT = 1.25;
 
 /** A base key as the calculator and the Layout Editor both draw it. */
 export function BaseKeyCap({ placement, ...cap }: CapProps & { placement: Placement }): ReactNode {
-  const { language } = useWording();
-  const { fill, ink } = baseKeyPaint(placement, useScheme());
+  const { language } = useTranslation();
+  const { background, text } = baseKeyColors(placement, useThemeScheme());
   const { keyId } = placement;
   const size = Math.round(12 + cap.size.height * 0.23);
   const scale = isDigitKey(keyId) || keyId === 'clear' ? 1 : OPERATOR_ENLARGEMENT;
   return (
-    <KeyCap {...cap} fill={fill}>
+    <KeyCap {...cap} background={background}>
       {keyId === 'back' ? (
-        <Glyph name="backspace-outline" colour={ink} size={size} />
+        <Icon name="backspace-outline" color={text} size={size} />
       ) : (
-        <FittedLine
+        <AutoFitText
           text={baseKeySign(keyId, language)}
-          colour={ink}
+          color={text}
           width={cap.size.width}
           size={size * scale}
         />

@@ -1,21 +1,14 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { type KeyGrid, gridExtent } from '@/lib/keypad/grid';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { gridExtent, type KeyGrid } from '@/lib/keypad/grid';
+import { usePreventFling } from './use-prevent-fling';
 
 export type BlockProps = { grid: KeyGrid; scrolls?: boolean };
 
 /** The area that the cells of a grid are placed in. */
 export function KeyBlock({ grid, scrolls, children }: PropsWithChildren<BlockProps>): ReactNode {
   const block = useRef<View>(null);
-  useEffect(() => {
-    const element = block.current;
-    if (Platform.OS !== 'web' || scrolls || !(element instanceof HTMLElement)) return undefined;
-    // Chromium takes a quick slide for a fling though nothing scrolls, and spends the next tap on
-    // stopping it.
-    const preventFling = (event: Event): void => event.preventDefault();
-    element.addEventListener('touchmove', preventFling, { passive: false });
-    return () => element.removeEventListener('touchmove', preventFling);
-  }, [scrolls]);
+  usePreventFling(block, !scrolls);
   return (
     <View ref={block} style={[styles.block, gridExtent(grid)]}>
       {children}

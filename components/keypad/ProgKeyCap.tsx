@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { FittedLine } from '@/components/ui/FittedLine';
-import { GAP } from '@/constants/tokens';
-import { useScheme } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { AutoFitText } from '@/components/ui/AutoFitText';
+import { SPACE } from '@/constants/tokens';
+import { useThemeScheme } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
+import { progKeyColors } from '@/lib/keypad/key-colors';
 import { progKeyLegend } from '@/lib/keypad/key-legends';
-import { progKeyPaint } from '@/lib/keypad/key-paint';
 import type { KeyType, ProgKey } from '@/lib/keypad/prog-keys';
 import { type CapProps, KeyCap } from './KeyCap';
 
@@ -13,23 +13,23 @@ const USUAL_HEIGHT = 54;
 
 /** A programmable key as the calculator and the Key Editor's preview both draw it. */
 export function ProgKeyCap({ progKey, ...cap }: CapProps & { progKey: ProgKey }): ReactNode {
-  const { fill, ink } = progKeyPaint(progKey, useScheme());
-  const { title, detail } = progKeyLegend(progKey, useWording().language);
-  const isVacant = progKey.type === 'empty';
+  const { background, text } = progKeyColors(progKey, useThemeScheme());
+  const { title, detail } = progKeyLegend(progKey, useTranslation().language);
+  const isEmpty = progKey.type === 'empty';
   const scale = Math.sqrt(cap.size.height / USUAL_HEIGHT);
-  const width = cap.size.width - GAP.small;
-  const line = { colour: ink, width, style: { maxWidth: width } };
+  const width = cap.size.width - SPACE.sm;
+  const line = { color: text, width, style: { maxWidth: width } };
   return (
-    <KeyCap {...cap} fill={fill} dashed={isVacant}>
-      <FittedLine
+    <KeyCap {...cap} background={background} dashed={isEmpty}>
+      <AutoFitText
         {...line}
         text={title}
-        weight={isVacant ? 'medium' : 'bold'}
+        weight={isEmpty ? 'medium' : 'bold'}
         size={TITLE_SIZES[progKey.type] * scale}
-        smallest={11}
+        minSize={11}
       />
       {detail ? (
-        <FittedLine {...line} text={detail} weight="medium" size={12 * scale} smallest={10} />
+        <AutoFitText {...line} text={detail} weight="medium" size={12 * scale} minSize={10} />
       ) : null}
     </KeyCap>
   );

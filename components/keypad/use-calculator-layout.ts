@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { useSafeSize } from '@/components/ui/use-safe-size';
+import { useSafeAreaSize } from '@/components/ui/use-safe-area-size';
 import { useAppState } from '@/context/app';
-import { type CalculatorLayout, layOutCalculator } from '@/lib/layout/calculator-layout';
+import { type CalculatorLayout, getCalculatorLayout } from '@/lib/layout/calculator-layout';
 
 export function useCalculatorLayout(): CalculatorLayout {
-  const { width, height } = useSafeSize();
+  const { width, height } = useSafeAreaSize();
   const leftHanded = useAppState((state) => state.settings.leftHanded);
   return useMemo(
-    () => layOutCalculator({ width, height }, leftHanded),
+    () => getCalculatorLayout({ width, height }, leftHanded),
     [width, height, leftHanded],
   );
 }

@@ -3,18 +3,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { KeyBlock } from '@/components/keypad/KeyBlock';
 import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
-import { leavePage } from '@/components/ui/leave-page';
-import { HEADER_HEIGHT, PageFrame } from '@/components/ui/PageFrame';
-import { TextButton } from '@/components/ui/TextButton';
-import { useSafeSize } from '@/components/ui/use-safe-size';
-import { GAP } from '@/constants/tokens';
+import { Button } from '@/components/ui/Button';
+import { goBackTo } from '@/components/ui/navigation';
+import { HEADER_HEIGHT, Screen } from '@/components/ui/Screen';
+import { useSafeAreaSize } from '@/components/ui/use-safe-area-size';
+import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import type { BaseKeyId } from '@/lib/keypad/base-keys';
 import { gridExtent } from '@/lib/keypad/grid';
-import { type Placement, recolour, swapInto } from '@/lib/keypad/placements';
+import { type Placement, recolor, swapInto } from '@/lib/keypad/placements';
 import { shrinkGrid } from '@/lib/layout/calculator-layout';
-import { KeyColourSheet } from './KeyColourSheet';
+import { KeyColorSheet } from './KeyColorSheet';
 import { LayoutHints } from './LayoutHints';
 import { MovableKey } from './MovableKey';
 
@@ -23,60 +23,60 @@ const HINTS_HEIGHT = 156;
 /** Works on a draft of the placements. Nothing is stored before Done. */
 export function LayoutEditor(): ReactNode {
   const { actions, store } = useApp();
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { baseGrid, twoPanes } = useCalculatorLayout();
   const gridHeight =
-    useSafeSize().height - HEADER_HEIGHT - GAP.large - (twoPanes ? 0 : HINTS_HEIGHT);
+    useSafeAreaSize().height - HEADER_HEIGHT - SPACE.lg - (twoPanes ? 0 : HINTS_HEIGHT);
   const grid = useMemo(() => shrinkGrid(baseGrid, gridHeight), [baseGrid, gridHeight]);
   const dropTarget = useSharedValue<number | null>(null);
   const [draft, setDraft] = useState(() => store.getState().basePlacements);
-  const [colouring, setColouring] = useState<Placement | null>(null);
+  const [coloring, setColoring] = useState<Placement | null>(null);
   const [swapping, setSwapping] = useState<BaseKeyId | null>(null);
 
   const swap = useCallback((keyId: BaseKeyId, position: number) => {
     setDraft((placements) => swapInto(placements, keyId, position));
     setSwapping(null);
   }, []);
-  const onTap = useCallback(
-    (tapped: Placement) => (swapping ? swap(swapping, tapped.position) : setColouring(tapped)),
+  const onPress = useCallback(
+    (tapped: Placement) => (swapping ? swap(swapping, tapped.position) : setColoring(tapped)),
     [swap, swapping],
   );
 
   function finish(): void {
     actions.savePlacements(draft);
-    leavePage('/settings');
+    goBackTo('/settings');
   }
 
-  const colourSheet = colouring && (
-    <KeyColourSheet
-      placement={colouring}
-      onChoose={(colour) => {
-        setDraft(recolour(draft, colouring.keyId, colour));
-        setColouring(null);
+  const colorSheet = coloring && (
+    <KeyColorSheet
+      placement={coloring}
+      onChange={(color) => {
+        setDraft(recolor(draft, coloring.keyId, color));
+        setColoring(null);
       }}
       onSwap={() => {
-        setSwapping(colouring.keyId);
-        setColouring(null);
+        setSwapping(coloring.keyId);
+        setColoring(null);
       }}
-      onDismiss={() => setColouring(null)}
+      onDismiss={() => setColoring(null)}
     />
   );
 
   return (
-    <PageFrame
+    <Screen
       title={t('settings.rearrange')}
-      leading={
-        <TextButton
-          look="plain"
+      headerLeft={
+        <Button
+          variant="plain"
           label={t('common.cancel')}
           testID="layout-cancel"
-          onPress={() => leavePage('/settings')}
+          onPress={() => goBackTo('/settings')}
         />
       }
-      trailing={
-        <TextButton look="filled" label={t('layout.done')} testID="layout-done" onPress={finish} />
+      headerRight={
+        <Button variant="filled" label={t('layout.done')} testID="layout-done" onPress={finish} />
       }
-      overlay={colourSheet}
+      overlay={colorSheet}
       maxWidth={twoPanes ? 2 * gridExtent(grid).width : undefined}
     >
       <ScrollView
@@ -94,13 +94,13 @@ export function LayoutEditor(): ReactNode {
               grid={grid}
               dropTarget={dropTarget}
               marked={placement.keyId === swapping}
-              onTap={onTap}
+              onPress={onPress}
               onDrop={swap}
             />
           ))}
         </KeyBlock>
       </ScrollView>
-    </PageFrame>
+    </Screen>
   );
 }
 
@@ -108,10 +108,10 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    paddingBottom: GAP.small,
+    paddingBottom: SPACE.sm,
     overflow: 'hidden',
   },
-  sideBySide: { flexDirection: 'row', paddingTop: GAP.small },
-  hints: { padding: GAP.large, paddingBottom: GAP.small },
-  hintsPane: { flex: 1, paddingTop: GAP.tiny },
+  sideBySide: { flexDirection: 'row', paddingTop: SPACE.sm },
+  hints: { padding: SPACE.lg, paddingBottom: SPACE.sm },
+  hintsPane: { flex: 1, paddingTop: SPACE.xs },
 });

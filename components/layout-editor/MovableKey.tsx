@@ -2,13 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
-import { assistiveProps } from '@/components/keypad/assistive-props';
+import { accessibilityProps } from '@/components/keypad/accessibility-props';
 import { BaseKeyCap } from '@/components/keypad/BaseKeyCap';
 import { capCorner } from '@/components/keypad/KeyCap';
 import { suppressClick } from '@/components/ui/suppress-click';
 import { useApp } from '@/context/app';
-import { colouredStyles } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { themedStyles } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
 import type { BaseKeyId } from '@/lib/keypad/base-keys';
 import { capSize, cellAt, type KeyGrid } from '@/lib/keypad/grid';
 import { placementName } from '@/lib/keypad/key-legends';
@@ -21,7 +21,7 @@ type Props = {
   dropTarget: SharedValue<number | null>;
   /** Whether the key waits for the one to swap with. */
   marked: boolean;
-  onTap: (placement: Placement) => void;
+  onPress: (placement: Placement) => void;
   onDrop: (keyId: BaseKeyId, position: number) => void;
 };
 
@@ -30,21 +30,21 @@ export const MovableKey = memo(function MovableKey({
   grid,
   dropTarget,
   marked,
-  onTap,
+  onPress,
   onDrop,
 }: Props): ReactNode {
   const styles = useStyles();
   const { feedback } = useApp();
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { keyId, position } = placement;
-  const { drag, placing, glow } = useKeyDrag({
+  const { drag, positionStyle, highlight } = useKeyDrag({
     position,
     grid,
     dropTarget,
     onLift: feedback.keyHeld,
     onDrop: (target) => onDrop(keyId, target),
   });
-  const onActivate = (): void => onTap(placement);
+  const onActivate = (): void => onPress(placement);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ pointerType }, wasTapped) => {
@@ -61,16 +61,18 @@ export const MovableKey = memo(function MovableKey({
         gesture={Gesture.Race(drag.withTestId(`drag-${keyId}`), tap.withTestId(`tap-${keyId}`))}
       >
         <Animated.View
-          style={[styles.cell, { padding: grid.gap / 2 }, placing]}
+          style={[styles.cell, { padding: grid.gap / 2 }, positionStyle]}
           onTouchEnd={suppressClick}
         >
           <BaseKeyCap
-            {...assistiveProps({ name: placementName(placement, grid, t), onActivate }, t)}
+            {...accessibilityProps(placementName(placement, grid, t), {
+              press: { label: t('key.press'), run: onActivate },
+            })}
             testID={`place-${keyId}`}
             placement={placement}
             size={size}
           />
-          <Animated.View testID={`glow-${keyId}`} style={[styles.ring, outline, glow]} />
+          <Animated.View testID={`glow-${keyId}`} style={[styles.ring, outline, highlight]} />
           {marked && <View style={[styles.ring, outline]} />}
         </Animated.View>
       </GestureDetector>
@@ -78,21 +80,21 @@ export const MovableKey = memo(function MovableKey({
   );
 });
 
-const useStyles = colouredStyles((colours) => ({
+const useStyles = themedStyles((colors) => ({
   cell: { position: 'absolute' },
   socket: {
     position: 'absolute',
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colours.outline,
+    borderColor: colors.outline,
     transform: [{ scale: 0.96 }],
   },
   ring: {
     position: 'absolute',
     inset: 0,
     borderWidth: 2,
-    borderColor: colours.accent,
-    backgroundColor: colours.glow,
+    borderColor: colors.primary,
+    backgroundColor: colors.highlight,
     pointerEvents: 'none',
   },
 }));

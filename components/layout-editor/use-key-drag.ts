@@ -20,10 +20,10 @@ type Options = {
   onDrop: (position: number) => void;
 };
 type AnimatedStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
-type KeyDrag = { drag: PanGesture; placing: AnimatedStyle; glow: AnimatedStyle };
+type KeyDrag = { drag: PanGesture; positionStyle: AnimatedStyle; highlight: AnimatedStyle };
 
 const LIFT_AFTER_MS = 300;
-const GLIDE = { duration: 180 };
+const TIMING = { duration: 180 };
 
 export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Options): KeyDrag {
   const { left, top, width, height } = cellAt(position, grid);
@@ -34,9 +34,9 @@ export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Optio
   const grip = useSharedValue({ x: 0, y: 0 });
 
   useEffect(() => {
-    x.set(withTiming(left, GLIDE));
-    y.set(withTiming(top, GLIDE));
-    span.set(withTiming(width, GLIDE));
+    x.set(withTiming(left, TIMING));
+    y.set(withTiming(top, TIMING));
+    span.set(withTiming(width, TIMING));
   }, [left, top, width, x, y, span]);
 
   function positionUnderFinger(moved: {
@@ -53,7 +53,7 @@ export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Optio
     .maxPointers(1)
     .onStart((event) => {
       grip.set({ x: left + event.x, y: top + event.y });
-      lift.set(withTiming(1, GLIDE));
+      lift.set(withTiming(1, TIMING));
       scheduleOnRN(onLift);
     })
     .onUpdate((event) => {
@@ -64,16 +64,16 @@ export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Optio
     .onEnd((event, wasDropped) => {
       const target = wasDropped ? positionUnderFinger(event) : null;
       dropTarget.set(null);
-      lift.set(withTiming(0, GLIDE));
+      lift.set(withTiming(0, TIMING));
       if (target === null || target === position) {
-        x.set(withTiming(left, GLIDE));
-        y.set(withTiming(top, GLIDE));
+        x.set(withTiming(left, TIMING));
+        y.set(withTiming(top, TIMING));
       } else {
         scheduleOnRN(onDrop, target);
       }
     });
 
-  const placing = useAnimatedStyle<ViewStyle>(() => ({
+  const positionStyle = useAnimatedStyle<ViewStyle>(() => ({
     width: span.get(),
     height,
     zIndex: lift.get() > 0 ? 2 : 1,
@@ -84,8 +84,8 @@ export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Optio
       { rotate: `${-3 * lift.get()}deg` },
     ],
   }));
-  const glow = useAnimatedStyle<ViewStyle>(() => ({
+  const highlight = useAnimatedStyle<ViewStyle>(() => ({
     opacity: dropTarget.get() === position ? 1 : lift.get(),
   }));
-  return { drag, placing, glow };
+  return { drag, positionStyle, highlight };
 }

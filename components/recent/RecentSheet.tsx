@@ -1,43 +1,42 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Glyph } from '@/components/ui/Glyph';
-import { IconTile } from '@/components/ui/IconTile';
-import { QuestionDialog } from '@/components/ui/QuestionDialog';
-import { SheetHeading } from '@/components/ui/SheetHeading';
-import { TextButton } from '@/components/ui/TextButton';
-import { useTextRoom } from '@/components/ui/use-text-room';
-import { Words } from '@/components/ui/Words';
-import { CORNER, GAP } from '@/constants/tokens';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { SheetHeader } from '@/components/ui/SheetHeader';
+import { useTextLayout } from '@/components/ui/use-text-layout';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
-import { colouredStyles, useColours } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { themedStyles } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
 import { isInputBlocked } from '@/lib/store/state';
-import { RecentLine } from './RecentLine';
+import { RecentItem } from './RecentItem';
 
 const LINES_IN_VIEW = 6;
 
 export function RecentSheet(): ReactNode {
   const styles = useStyles();
   const { actions } = useApp();
-  const { t } = useWording();
-  const { accent } = useColours();
-  const room = useTextRoom();
+  const { t } = useTranslation();
+  const room = useTextLayout();
   const lines = useAppState((state) => state.recentResults);
   const isBlocked = useAppState(isInputBlocked);
-  const [asksToClear, setAsksToClear] = useState(false);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const hasLines = lines.length > 0;
   const hint = isBlocked ? 'recent.blocked' : 'recent.hint';
 
-  if (asksToClear) {
+  if (isConfirmingClear) {
     return (
-      <QuestionDialog
+      <ConfirmDialog
         title={t('recent.clearTitle')}
-        body={t('recent.clearBody')}
-        answers={[
-          { label: t('recent.clear'), testID: 'confirm', onChoose: actions.clearRecentResults },
+        message={t('recent.clearBody')}
+        buttons={[
+          { label: t('recent.clear'), testID: 'confirm', onPress: actions.clearRecentResults },
         ]}
-        onClose={() => setAsksToClear(false)}
+        onDismiss={() => setIsConfirmingClear(false)}
       />
     );
   }
@@ -45,59 +44,52 @@ export function RecentSheet(): ReactNode {
   return (
     <BottomSheet title={t('recent.title')} onDismiss={actions.closeOverlay}>
       <View style={styles.content}>
-        <SheetHeading title={t('recent.title')}>
+        <SheetHeader title={t('recent.title')}>
           {hasLines && (
-            <TextButton
-              look="danger"
+            <Button
+              variant="danger"
               label={t('recent.clear')}
               testID="recent-clear"
-              onPress={() => setAsksToClear(true)}
+              onPress={() => setIsConfirmingClear(true)}
             />
           )}
-          <IconTile
+          <IconButton
             icon="close"
             label={t('common.close')}
             testID="back"
             onPress={actions.closeOverlay}
           />
-        </SheetHeading>
+        </SheetHeader>
         {hasLines ? (
           <FlatList
             data={lines}
             initialNumToRender={LINES_IN_VIEW}
             tabIndex={0}
             renderItem={({ item, index }) => (
-              <RecentLine line={item} index={index} disabled={isBlocked} {...room} />
+              <RecentItem line={item} index={index} disabled={isBlocked} {...room} />
             )}
             style={styles.list}
           />
         ) : (
-          <View style={styles.emblem}>
-            <Glyph name="time-outline" colour={accent} size={32} />
-          </View>
+          <IconBadge name="time-outline" />
         )}
-        <Words kind={hasLines ? 'small' : 'body'} tone="quietInk" style={styles.hint}>
+        <AppText variant={hasLines ? 'small' : 'body'} color="textSecondary" style={styles.hint}>
           {t(hasLines ? hint : 'recent.empty')}
-        </Words>
+        </AppText>
       </View>
     </BottomSheet>
   );
 }
 
-const useStyles = colouredStyles((colours) => ({
-  content: { flexShrink: 1, gap: GAP.medium, padding: GAP.large, paddingBottom: GAP.small },
+const useStyles = themedStyles((colors) => ({
+  content: { flexShrink: 1, gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.sm },
   // Half of the last line shows, to say that there are more.
   list: {
     maxHeight: (LINES_IN_VIEW - 0.5) * 63,
     borderWidth: 1,
-    borderColor: colours.hairline,
-    borderRadius: CORNER.card,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.card,
   },
-  emblem: {
-    alignSelf: 'center',
-    padding: GAP.large,
-    borderRadius: CORNER.panel,
-    backgroundColor: colours.accentTint,
-  },
+
   hint: { textAlign: 'center' },
 }));

@@ -2,95 +2,95 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import appConfig from '@/app.json';
-import { RuledCard } from '@/components/ui/RuledCard';
-import { CardRow } from '@/components/ui/CardRow';
-import { Glyph } from '@/components/ui/Glyph';
-import { IconTile } from '@/components/ui/IconTile';
-import { leavePage } from '@/components/ui/leave-page';
-import { PageFrame } from '@/components/ui/PageFrame';
-import { QuestionDialog } from '@/components/ui/QuestionDialog';
-import { Tappable } from '@/components/ui/Tappable';
-import { Words } from '@/components/ui/Words';
-import { GAP } from '@/constants/tokens';
+import { AppText } from '@/components/ui/AppText';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { GroupedList } from '@/components/ui/GroupedList';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { goBackTo } from '@/components/ui/navigation';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { useColours } from '@/context/appearance';
-import { useWording } from '@/context/wording';
-import { DISPLAY_SIZES, LANGUAGE_CHOICES, THEME_CHOICES } from '@/lib/settings';
-import { ChoiceRow } from './ChoiceRow';
+import { useThemeColors } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
+import { DISPLAY_SIZES, LANGUAGE_OPTIONS, THEME_OPTIONS } from '@/lib/settings';
+import { SegmentedRow } from './SegmentedRow';
 import { SwitchRow } from './SwitchRow';
 
 export function SettingsPage(): ReactNode {
   const { actions } = useApp();
-  const { t } = useWording();
-  const { ink } = useColours();
-  const [asksToReset, setAsksToReset] = useState(false);
+  const { t } = useTranslation();
+  const { text } = useThemeColors();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
-  const resetQuestion = asksToReset && (
-    <QuestionDialog
+  const resetDialog = isConfirmingReset && (
+    <ConfirmDialog
       title={t('settings.resetTitle')}
-      body={t('settings.resetBody')}
-      answers={[
-        { label: t('settings.resetConfirm'), testID: 'confirm', onChoose: actions.resetKeypad },
+      message={t('settings.resetBody')}
+      buttons={[
+        { label: t('settings.resetConfirm'), testID: 'confirm', onPress: actions.resetKeypad },
       ]}
-      onClose={() => setAsksToReset(false)}
+      onDismiss={() => setIsConfirmingReset(false)}
     />
   );
 
   return (
-    <PageFrame
+    <Screen
       title={t('settings.title')}
-      leading={
-        <IconTile
+      headerLeft={
+        <IconButton
           icon="chevron-back"
           label={t('common.back')}
           testID="back"
-          onPress={() => leavePage()}
+          onPress={() => goBackTo()}
         />
       }
-      overlay={resetQuestion}
+      overlay={resetDialog}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <Words kind="caption" tone="quietInk">
+        <AppText variant="caption" color="textSecondary">
           {t('settings.appearance')}
-        </Words>
-        <RuledCard>
-          <ChoiceRow
+        </AppText>
+        <GroupedList>
+          <SegmentedRow
             setting="theme"
             icon="moon-outline"
-            choices={THEME_CHOICES}
+            options={THEME_OPTIONS}
             testIDPrefix="theme"
           />
-          <ChoiceRow
+          <SegmentedRow
             setting="displaySize"
             icon="text-outline"
-            choices={DISPLAY_SIZES}
+            options={DISPLAY_SIZES}
             testIDPrefix="size"
           />
-          <ChoiceRow
+          <SegmentedRow
             setting="language"
             icon="language-outline"
-            choices={LANGUAGE_CHOICES}
+            options={LANGUAGE_OPTIONS}
             testIDPrefix="language"
           />
-        </RuledCard>
-        <Words kind="caption" tone="quietInk" style={styles.laterCaption}>
+        </GroupedList>
+        <AppText variant="caption" color="textSecondary" style={styles.laterCaption}>
           {t('settings.keypad')}
-        </Words>
-        <RuledCard>
+        </AppText>
+        <GroupedList>
           <SwitchRow setting="leftHanded" icon="hand-left-outline" testID="left-handed" />
           <SwitchRow setting="sound" icon="volume-medium-outline" testID="sound" />
           <SwitchRow setting="haptics" icon="pulse-outline" testID="haptics" />
-          <Tappable testID="rearrange" onPress={() => router.navigate('/rearrange')}>
-            <CardRow icon="grid-outline" title={t('settings.rearrange')}>
-              <Glyph name="chevron-forward" colour={ink} size={18} />
-            </CardRow>
-          </Tappable>
-          <Tappable testID="reset-keypad" onPress={() => setAsksToReset(true)}>
-            <CardRow icon="refresh-outline" title={t('settings.reset')} />
-          </Tappable>
-        </RuledCard>
-        <RuledCard>
-          <CardRow
+          <PressableOpacity testID="rearrange" onPress={() => router.navigate('/rearrange')}>
+            <ListRow icon="grid-outline" title={t('settings.rearrange')}>
+              <Icon name="chevron-forward" color={text} size={18} />
+            </ListRow>
+          </PressableOpacity>
+          <PressableOpacity testID="reset-keypad" onPress={() => setIsConfirmingReset(true)}>
+            <ListRow icon="refresh-outline" title={t('settings.reset')} />
+          </PressableOpacity>
+        </GroupedList>
+        <GroupedList>
+          <ListRow
             icon="shield-checkmark-outline"
             title={t('settings.about')}
             details={[
@@ -98,13 +98,13 @@ export function SettingsPage(): ReactNode {
               t('settings.version', { version: appConfig.expo.version }),
             ]}
           />
-        </RuledCard>
+        </GroupedList>
       </ScrollView>
-    </PageFrame>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GAP.large, gap: GAP.small },
-  laterCaption: { marginTop: GAP.small },
+  content: { padding: SPACE.lg, gap: SPACE.sm },
+  laterCaption: { marginTop: SPACE.sm },
 });

@@ -1,20 +1,20 @@
 import { memo, type ReactNode, type RefObject, useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { LabelledField } from '@/components/ui/LabelledField';
+import { TextField } from '@/components/ui/TextField';
 import type { Letter } from '@/lib/geometry/dimensions';
-import { isUnfinished } from '@/lib/numbers/read-number';
+import { isUnfinished } from '@/lib/numbers/parse-number';
 
 export type FieldEvents = {
   onFocus: (letter: Letter | null) => void;
-  onType: (letter: Letter, text: string) => void;
+  onChangeText: (letter: Letter, text: string) => void;
 };
 
 type Props = FieldEvents & {
   letter: Letter;
   label: string;
   text: string;
-  problem: string | null;
-  note: string | null;
+  error: string | null;
+  helperText: string | null;
   focused: boolean;
   autoFocus: boolean;
   inputRef?: RefObject<TextInput | null>;
@@ -26,16 +26,16 @@ const PAUSE_MS = 1200;
 export const DimensionField = memo(function DimensionField({
   letter,
   text,
-  problem,
+  error,
   focused,
   nextInput,
   onFocus,
-  onType,
+  onChangeText,
   ...field
 }: Props): ReactNode {
   const [hasPaused, setHasPaused] = useState(false);
   // Typing 0,5 passes through 0, which must not flash red.
-  const isMidNumber = focused && problem !== null && isUnfinished(text);
+  const isMidNumber = focused && error !== null && isUnfinished(text);
   useEffect(() => {
     if (!isMidNumber) return undefined;
     const pause = setTimeout(() => setHasPaused(true), PAUSE_MS);
@@ -43,17 +43,17 @@ export const DimensionField = memo(function DimensionField({
   }, [isMidNumber, text]);
 
   return (
-    <LabelledField
+    <TextField
       {...field}
       testID={`dim-${letter}`}
-      ground="page"
+      background="background"
       inputMode="decimal"
       returnKeyType={nextInput ? 'next' : 'done'}
       value={text}
-      problem={isMidNumber && !hasPaused ? null : problem}
+      error={isMidNumber && !hasPaused ? null : error}
       onChangeText={(typed) => {
         setHasPaused(false);
-        onType(letter, typed);
+        onChangeText(letter, typed);
       }}
       onFocusChange={(hasFocus) => onFocus(hasFocus ? letter : null)}
       onSubmitEditing={() => nextInput?.current?.focus()}

@@ -1,24 +1,24 @@
 import { memo, type ReactNode } from 'react';
-import { Segments } from '@/components/ui/Segments';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ShapeId } from '@/constants/shape-drawings';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import { type Quantity, quantityOf, SHAPES } from '@/lib/geometry/shapes';
 
-type Props = { shapeId: ShapeId; chosen: Quantity; onChoose: (quantity: Quantity) => void };
+type Props = { shapeId: ShapeId; value: Quantity; onChange: (quantity: Quantity) => void };
 
 export const QuantitySelector = memo(function QuantitySelector({
   shapeId,
-  chosen,
-  onChoose,
+  value,
+  onChange,
 }: Props): ReactNode {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
-    <Segments
-      name={t('form.quantity')}
-      choices={SHAPES[shapeId].quantities.map(({ id }) => id)}
-      chosen={chosen.id}
-      labelOf={(id) => t(`quantity.${id}`)}
-      onChoose={(id) => onChoose(quantityOf(shapeId, id))}
+    <SegmentedControl
+      accessibilityLabel={t('form.quantity')}
+      options={SHAPES[shapeId].quantities.map(({ id }) => id)}
+      value={value.id}
+      getLabel={(id) => t(`quantity.${id}`)}
+      onChange={(id) => onChange(quantityOf(shapeId, id))}
       testIDPrefix="quantity"
     />
   );

@@ -1,30 +1,34 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { G, Path, Svg, Text } from 'react-native-svg';
-import { RuledCard } from '@/components/ui/RuledCard';
+import { GroupedList } from '@/components/ui/GroupedList';
 import {
   type Drawing,
   DRAWING_VIEW_BOX,
   SHAPE_DRAWINGS,
   type ShapeId,
 } from '@/constants/shape-drawings';
-import { GAP, TYPEFACE } from '@/constants/tokens';
-import { useColours } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { FONT_FAMILY, SPACE } from '@/constants/tokens';
+import { useThemeColors } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
 import type { Letter } from '@/lib/geometry/dimensions';
 
-type Props = { shapeId: ShapeId; lit: Letter | null; height: number };
+type Props = { shapeId: ShapeId; highlighted: Letter | null; height: number };
 
 const LETTER_SIZE = 18;
 const DASHES = '4 5';
 
 /** The shape with its letters. The dimension being typed is lit. */
-export const ShapeDiagram = memo(function ShapeDiagram({ shapeId, lit, height }: Props): ReactNode {
-  const { t } = useWording();
-  const { accent, accentTint, quietInk } = useColours();
+export const ShapeDiagram = memo(function ShapeDiagram({
+  shapeId,
+  highlighted,
+  height,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { primary, primaryContainer, textSecondary } = useThemeColors();
   const { outline, detail, hidden, marks }: Drawing = SHAPE_DRAWINGS[shapeId];
   return (
-    <RuledCard>
+    <GroupedList>
       <View
         accessible
         role="img"
@@ -33,24 +37,24 @@ export const ShapeDiagram = memo(function ShapeDiagram({ shapeId, lit, height }:
       >
         <Svg width="100%" height={height} viewBox={DRAWING_VIEW_BOX}>
           <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeWidth={1.5}>
-            <Path d={outline} fill={accentTint} stroke={accent} strokeWidth={2} />
-            {detail !== undefined && <Path d={detail} stroke={quietInk} />}
+            <Path d={outline} fill={primaryContainer} stroke={primary} strokeWidth={2} />
+            {detail !== undefined && <Path d={detail} stroke={textSecondary} />}
             {hidden !== undefined && (
-              <Path d={hidden} stroke={accent} strokeOpacity={0.5} strokeDasharray={DASHES} />
+              <Path d={hidden} stroke={primary} strokeOpacity={0.5} strokeDasharray={DASHES} />
             )}
             {marks.map(({ letter, path, at: [x, y], guide }) => (
               <Fragment key={letter}>
-                {guide && <Path d={path} stroke={quietInk} strokeDasharray={DASHES} />}
-                {letter === lit && (
-                  <Path testID={`lit-${letter}`} d={path} stroke={accent} strokeWidth={4.5} />
+                {guide && <Path d={path} stroke={textSecondary} strokeDasharray={DASHES} />}
+                {letter === highlighted && (
+                  <Path testID={`lit-${letter}`} d={path} stroke={primary} strokeWidth={4.5} />
                 )}
                 <Text
                   x={x}
                   y={y + LETTER_SIZE * 0.3}
                   textAnchor="middle"
-                  fontFamily={TYPEFACE.bold}
+                  fontFamily={FONT_FAMILY.bold}
                   fontSize={LETTER_SIZE}
-                  fill={letter === lit ? accent : quietInk}
+                  fill={letter === highlighted ? primary : textSecondary}
                 >
                   {letter}
                 </Text>
@@ -59,8 +63,8 @@ export const ShapeDiagram = memo(function ShapeDiagram({ shapeId, lit, height }:
           </G>
         </Svg>
       </View>
-    </RuledCard>
+    </GroupedList>
   );
 });
 
-const styles = StyleSheet.create({ frame: { padding: GAP.small } });
+const styles = StyleSheet.create({ frame: { padding: SPACE.sm } });

@@ -1,42 +1,42 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { useDoubleTapShield } from '@/components/ui/DoubleTapShield';
-import { FormScroller } from '@/components/ui/FormScroller';
-import { IconTile } from '@/components/ui/IconTile';
-import { leavePage } from '@/components/ui/leave-page';
-import { PageFrame } from '@/components/ui/PageFrame';
-import { TextButton } from '@/components/ui/TextButton';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { IconButton } from '@/components/ui/IconButton';
+import { goBackTo } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
 import { useMeasuredSize } from '@/components/ui/use-measured-size';
-import { useSafeSize } from '@/components/ui/use-safe-size';
-import { useTextRoom } from '@/components/ui/use-text-room';
-import { Words } from '@/components/ui/Words';
+import { useSafeAreaSize } from '@/components/ui/use-safe-area-size';
+import { useTextLayout } from '@/components/ui/use-text-layout';
 import type { ShapeId } from '@/constants/shape-drawings';
-import { GAP } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { useWording } from '@/context/wording';
+import { useTranslation } from '@/context/translation';
 import { valueCommand } from '@/lib/engine/calculation';
+import type { Letter } from '@/lib/geometry/dimensions';
 import { quantityOf, SHAPES } from '@/lib/geometry/shapes';
 import { type FieldTexts, solveForm } from '@/lib/geometry/solve-form';
-import type { Letter } from '@/lib/geometry/dimensions';
 import { DimensionFields } from './DimensionFields';
-import { FormAnswer } from './FormAnswer';
+import { FormResult } from './FormResult';
 import { QuantitySelector } from './QuantitySelector';
 import { ShapeDiagram } from './ShapeDiagram';
 
 /** With less height than this, the answer leaves the scrolling body to stand beside Send. */
-const ROOMY_HEIGHT = 680;
+const REGULAR_HEIGHT = 680;
 const COMPACT_SEND_WIDTH = 116;
 
 export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
   const { actions } = useApp();
-  const { t, language } = useWording();
-  const { contentWidth } = useTextRoom();
-  const screen = useSafeSize();
+  const { t, language } = useTranslation();
+  const { contentWidth } = useTextLayout();
+  const screen = useSafeAreaSize();
   const [room, onLayout] = useMeasuredSize();
   const [quantity, setQuantity] = useState(() => quantityOf(shapeId));
   const [texts, setTexts] = useState<FieldTexts>({});
   const [focused, setFocused] = useState<Letter | null>(null);
-  const onType = useCallback(
+  const onChangeText = useCallback(
     (letter: Letter, text: string) => setTexts((current) => ({ ...current, [letter]: text })),
     [],
   );
@@ -46,51 +46,56 @@ export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
   const { fields, formula, result } = solveForm(shapeId, quantity, texts, language);
   const figureId = quantity.figure?.id ?? SHAPES[shapeId].figureId ?? shapeId;
   const { height } = room ?? screen;
-  const compact = height < ROOMY_HEIGHT;
-  const answerWidth = compact ? contentWidth - COMPACT_SEND_WIDTH - GAP.small : contentWidth;
+  const compact = height < REGULAR_HEIGHT;
+  const answerWidth = compact ? contentWidth - COMPACT_SEND_WIDTH - SPACE.sm : contentWidth;
   const answer = (
-    <FormAnswer formula={formula} result={result} width={answerWidth} compact={compact} />
+    <FormResult formula={formula} result={result} width={answerWidth} compact={compact} />
   );
 
   function send(): void {
     if (!result || hasSent.current) return;
     hasSent.current = true;
     actions.send(valueCommand(result, 'derived'));
-    leavePage();
+    goBackTo();
   }
 
   return (
-    <PageFrame
+    <Screen
       title={t(`shape.${figureId}`)}
-      leading={
-        <IconTile
+      headerLeft={
+        <IconButton
           icon="close"
           label={t('common.close')}
           testID="back"
-          onPress={() => leavePage()}
+          onPress={() => goBackTo()}
         />
       }
     >
       <View style={styles.room} onLayout={onLayout}>
-        <FormScroller>
+        <FormScrollView>
           <ShapeDiagram
             shapeId={figureId}
-            lit={focused}
+            highlighted={focused}
             height={Math.max(90, Math.min(180, height * 0.22))}
           />
-          <QuantitySelector shapeId={shapeId} chosen={quantity} onChoose={setQuantity} />
-          <DimensionFields fields={fields} focused={focused} onFocus={setFocused} onType={onType} />
+          <QuantitySelector shapeId={shapeId} value={quantity} onChange={setQuantity} />
+          <DimensionFields
+            fields={fields}
+            focused={focused}
+            onFocus={setFocused}
+            onChangeText={onChangeText}
+          />
           {quantity.withHeight && (
-            <Words kind="small" tone="quietInk">
+            <AppText variant="small" color="textSecondary">
               {t('form.heightShortcut')}
-            </Words>
+            </AppText>
           )}
           {!compact && answer}
-        </FormScroller>
+        </FormScrollView>
         <View style={styles.footer}>
           {compact && answer}
-          <TextButton
-            look="filled"
+          <Button
+            variant="filled"
             label={t('form.send')}
             testID="form-send"
             disabled={!result}
@@ -99,7 +104,7 @@ export function ShapeForm({ shapeId }: { shapeId: ShapeId }): ReactNode {
           />
         </View>
       </View>
-    </PageFrame>
+    </Screen>
   );
 }
 
@@ -107,10 +112,10 @@ const styles = StyleSheet.create({
   room: { flex: 1 },
   footer: {
     flexDirection: 'row',
-    gap: GAP.small,
-    paddingHorizontal: GAP.large,
-    paddingTop: GAP.small,
-    paddingBottom: GAP.medium,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
   },
-  send: { flex: 1, minHeight: 54, paddingHorizontal: GAP.small },
+  send: { flex: 1, minHeight: 54, paddingHorizontal: SPACE.sm },
 });

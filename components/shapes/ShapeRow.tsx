@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView } from 'react-native';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
 import { ShapeIcon } from '@/components/ui/ShapeIcon';
-import { Tappable } from '@/components/ui/Tappable';
 import { SHAPE_IDS } from '@/constants/shape-drawings';
-import { CORNER, TOUCH_SIZE } from '@/constants/tokens';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
 import { useAppState } from '@/context/app';
-import { colouredStyles, useColours } from '@/context/appearance';
-import { useWording } from '@/context/wording';
+import { themedStyles, useThemeColors } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
 import { shapeTilePitch } from '@/lib/layout/calculator-layout';
 import { isInputBlocked } from '@/lib/store/state';
 import { useMouseScrolling } from './use-mouse-scrolling';
@@ -16,9 +16,10 @@ type Props = { width: number; gap: number; bleed: number };
 
 export function ShapeRow({ width, gap, bleed }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useWording();
-  const { accent } = useColours();
-  const scroller = useMouseScrolling();
+  const { t } = useTranslation();
+  const { primary } = useThemeColors();
+  const scrollView = useRef<ScrollView>(null);
+  useMouseScrolling(scrollView);
   const isBlocked = useAppState(isInputBlocked);
   const tile = {
     width: shapeTilePitch(width + bleed, gap, SHAPE_IDS.length) - gap,
@@ -26,7 +27,7 @@ export function ShapeRow({ width, gap, bleed }: Props): ReactNode {
   };
   return (
     <ScrollView
-      ref={scroller}
+      ref={scrollView}
       testID="shapes"
       horizontal
       scrollEnabled={!isBlocked}
@@ -35,7 +36,7 @@ export function ShapeRow({ width, gap, bleed }: Props): ReactNode {
       contentContainerStyle={{ paddingHorizontal: bleed }}
     >
       {SHAPE_IDS.map((id) => (
-        <Tappable
+        <PressableOpacity
           key={id}
           testID={`shape-${id}`}
           aria-label={t(`shape.${id}`)}
@@ -44,21 +45,21 @@ export function ShapeRow({ width, gap, bleed }: Props): ReactNode {
           onPress={() => router.navigate(`/shape/${id}`)}
           style={[styles.tile, tile]}
         >
-          <ShapeIcon name={id} color={accent} size={26} aria-hidden />
-        </Tappable>
+          <ShapeIcon name={id} color={primary} size={26} aria-hidden />
+        </PressableOpacity>
       ))}
     </ScrollView>
   );
 }
 
-const useStyles = colouredStyles((colours) => ({
+const useStyles = themedStyles((colors) => ({
   row: { flexGrow: 0, flexShrink: 0 },
   dimmed: { opacity: 0.4 },
   tile: {
-    height: TOUCH_SIZE,
-    borderRadius: CORNER.control,
-    backgroundColor: colours.sheet,
-    borderColor: colours.hairline,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+    borderColor: colors.divider,
     borderWidth: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,25 +1,25 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal } from 'react-native-paper';
-import { CORNER, GAP, WIDEST_PAGE } from '@/constants/tokens';
-import { colouredStyles } from '@/context/appearance';
-import { useWording } from '@/context/wording';
-import { DialogRegion } from './DialogRegion';
-import { AboveKeyboard } from './AboveKeyboard';
-import { useRoomAboveKeyboard } from './use-room-above-keyboard';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
+import { DialogContainer } from './DialogContainer';
+import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
+import { useKeyboardSafeArea } from './use-keyboard-safe-area';
 
 type Props = PropsWithChildren<{ title: string; onDismiss: () => void }>;
 
 /** A sheet that is open while it is rendered. It has no closing animation to swallow a press. */
 export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useWording();
-  const { height, insets, onLayout } = useRoomAboveKeyboard();
+  const { t } = useTranslation();
+  const { height, insets, onLayout } = useKeyboardSafeArea();
   const fit = {
-    maxHeight: height - insets.top - GAP.small,
-    paddingBottom: GAP.medium + insets.bottom,
+    maxHeight: height - insets.top - SPACE.sm,
+    paddingBottom: SPACE.md + insets.bottom,
   };
   return (
-    <AboveKeyboard onLayout={onLayout}>
+    <KeyboardAvoidingContainer onLayout={onLayout}>
       <Modal
         visible
         testID="sheet"
@@ -28,18 +28,18 @@ export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
         style={styles.modal}
         contentContainerStyle={styles.surface}
       >
-        <DialogRegion title={title} onDismiss={onDismiss} style={[styles.panel, fit]}>
+        <DialogContainer title={title} onDismiss={onDismiss} style={[styles.panel, fit]}>
           {children}
-        </DialogRegion>
+        </DialogContainer>
       </Modal>
-    </AboveKeyboard>
+    </KeyboardAvoidingContainer>
   );
 }
 
-const corners = { borderTopLeftRadius: CORNER.panel, borderTopRightRadius: CORNER.panel };
+const corners = { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel };
 
-const useStyles = colouredStyles((colours) => ({
+const useStyles = themedStyles((colors) => ({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  surface: { ...corners, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
-  panel: { ...corners, backgroundColor: colours.sheet, overflow: 'hidden' },
+  surface: { ...corners, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  panel: { ...corners, backgroundColor: colors.surface, overflow: 'hidden' },
 }));

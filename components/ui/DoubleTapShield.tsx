@@ -15,7 +15,7 @@ import {
   useState,
 } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { UNSEEN_FILL } from '@/constants/tokens';
+import { NEARLY_TRANSPARENT } from '@/constants/tokens';
 import { suppressClick } from './suppress-click';
 
 type Touch = { x: number; y: number; time: number };
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: 2 * REACH,
     height: 2 * REACH,
-    backgroundColor: UNSEEN_FILL,
+    backgroundColor: NEARLY_TRANSPARENT,
   },
 });

@@ -1,7 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
-import { CORNER, DISPLAY_COLOURS } from '@/constants/tokens';
+import { DISPLAY_COLORS, RADIUS } from '@/constants/tokens';
 
 /** A rounded panel on the display's gradient. */
 export function GradientPanel({ style, children, ...props }: ViewProps): ReactNode {
@@ -13,8 +13,8 @@ export function GradientPanel({ style, children, ...props }: ViewProps): ReactNo
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
-              {DISPLAY_COLOURS.gradient.map(({ offset, colour }) => (
-                <Stop key={offset} offset={offset} stopColor={colour} />
+              {DISPLAY_COLORS.gradient.map(({ offset, color }) => (
+                <Stop key={offset} offset={offset} stopColor={color} />
               ))}
             </LinearGradient>
           </Defs>
@@ -28,9 +28,9 @@ export function GradientPanel({ style, children, ...props }: ViewProps): ReactNo
 
 const styles = StyleSheet.create({
   panel: {
-    borderRadius: CORNER.panel,
+    borderRadius: RADIUS.panel,
     overflow: 'hidden',
-    backgroundColor: DISPLAY_COLOURS.ground,
+    backgroundColor: DISPLAY_COLORS.background,
   },
   backing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -1,13 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { TYPEFACE } from '@/constants/tokens';
+import { FONT_FAMILY } from '@/constants/tokens';
 import { ShapeIcon } from './ShapeIcon';
 
 // Imported by weight and by family: the packages' roots would bundle 3 MB more.
 export const FONT_FILES = {
-  [TYPEFACE.medium]: SpaceGrotesk_500Medium,
-  [TYPEFACE.bold]: SpaceGrotesk_700Bold,
+  [FONT_FAMILY.medium]: SpaceGrotesk_500Medium,
+  [FONT_FAMILY.bold]: SpaceGrotesk_700Bold,
   ...Ionicons.font,
   ...ShapeIcon.font,
 };

@@ -7,7 +7,7 @@ export const en = {
     copy: 'Copy',
     paste: 'Paste',
   },
-  fault: { divZero: 'Cannot divide by zero', domain: 'Invalid input', overflow: 'Out of range' },
+  error: { divZero: 'Cannot divide by zero', domain: 'Invalid input', overflow: 'Out of range' },
   message: {
     storageNotice: 'Some saved data could not be read.',
     ok: 'OK',
@@ -19,11 +19,17 @@ export const en = {
     pasteRounded: 'Pasted, rounded to 15 digits',
     pasteRefused: 'Not pasted. %{reason}',
   },
-  pasteQuestion: {
+  errorScreen: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Your keys and your calculation are safe.',
+    retry: 'Try again',
+  },
+  pasteDialog: {
     title: 'Which number is it?',
     body: 'The mark in the pasted text could be a decimal mark or could separate thousands.',
   },
   number: {
+    decimalSeparator: '.',
     empty: 'Enter a number',
     tooLong: 'Too long to be a number',
     percent: 'Leave out the %: 19% could mean 19, 0.19 or 1.19',
@@ -71,11 +77,11 @@ export const en = {
     operation: 'Operation',
     aboutEmpty: 'A tap on an empty key opens this editor.',
     aboutMemory: 'Every = overwrites it. To keep a result, use a Number key.',
-    colour: 'Colour',
+    color: 'Colour',
     clear: 'Clear key',
     save: 'Save',
   },
-  colour: {
+  color: {
     neutral: 'Neutral',
     red: 'Red',
     orange: 'Orange',
@@ -160,7 +166,7 @@ export const en = {
     version: 'Version %{version}',
     privacy: 'This app collects no data.',
   },
-  choice: {
+  option: {
     system: 'System',
     light: 'Light',
     dark: 'Dark',
@@ -176,7 +182,7 @@ export const en = {
     dragHint: 'Drop a key on another to swap them',
     tapTitle: 'Tap',
     tapHint: 'Give a key its own colour',
-    place: '%{key}, row %{row}, column %{column}, %{colour}',
+    place: '%{key}, row %{row}, column %{column}, %{color}',
     keyTitle: 'The “%{key}” key',
     swap: 'Swap with another key',
     swapTitle: 'Swapping: %{key}',

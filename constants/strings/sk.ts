@@ -10,7 +10,7 @@ export const sk: Strings = {
     copy: 'Kopírovať',
     paste: 'Prilepiť',
   },
-  fault: { divZero: 'Nulou nemožno deliť', domain: 'Neplatný vstup', overflow: 'Mimo rozsahu' },
+  error: { divZero: 'Nulou nemožno deliť', domain: 'Neplatný vstup', overflow: 'Mimo rozsahu' },
   message: {
     storageNotice: 'Časť uložených údajov sa nedala načítať.',
     ok: 'OK',
@@ -22,11 +22,17 @@ export const sk: Strings = {
     pasteRounded: 'Prilepené a zaokrúhlené na 15 číslic',
     pasteRefused: 'Neprilepené. %{reason}',
   },
-  pasteQuestion: {
+  errorScreen: {
+    title: 'Niečo sa pokazilo',
+    message: 'Túto obrazovku sa nepodarilo zobraziť. Vaše tlačidlá aj výpočet sú v bezpečí.',
+    retry: 'Skúsiť znova',
+  },
+  pasteDialog: {
     title: 'Ktoré číslo to je?',
     body: 'Znak v prilepenom texte môže oddeľovať desatinné miesta aj tisíce.',
   },
   number: {
+    decimalSeparator: ',',
     empty: 'Zadajte číslo',
     tooLong: 'Text je na číslo príliš dlhý',
     percent: 'Vynechajte %: 19\u00a0% môže byť 19, 0,19 aj 1,19',
@@ -74,11 +80,11 @@ export const sk: Strings = {
     operation: 'Operácia',
     aboutEmpty: 'Ťuknutie na prázdne tlačidlo otvorí toto nastavenie.',
     aboutMemory: 'Každé = ho prepíše. Výsledok natrvalo uchová typ Číslo.',
-    colour: 'Farba',
+    color: 'Farba',
     clear: 'Vymazať tlačidlo',
     save: 'Uložiť',
   },
-  colour: {
+  color: {
     neutral: 'Neutrálna',
     red: 'Červená',
     orange: 'Oranžová',
@@ -164,7 +170,7 @@ export const sk: Strings = {
     version: 'Verzia %{version}',
     privacy: 'Aplikácia nezhromažďuje žiadne údaje.',
   },
-  choice: {
+  option: {
     system: 'Systém',
     light: 'Svetlý',
     dark: 'Tmavý',
@@ -180,7 +186,7 @@ export const sk: Strings = {
     dragHint: 'Pustením na iné tlačidlo ich vymeníte',
     tapTitle: 'Ťuknite',
     tapHint: 'Dajte tlačidlu vlastnú farbu',
-    place: '%{key}, riadok %{row}, stĺpec %{column}, %{colour}',
+    place: '%{key}, riadok %{row}, stĺpec %{column}, %{color}',
     keyTitle: 'Tlačidlo „%{key}“',
     swap: 'Vymeniť s iným tlačidlom',
     swapTitle: 'Výmena: %{key}',

@@ -6,10 +6,10 @@ import {
 } from 'expo-haptics';
 import { Platform } from 'react-native';
 import type { Device } from './device';
-import { browserAwaitsFirstTap } from './real-browser';
+import { isFeedbackAllowed } from './real-readiness';
 
 async function vibrate(onAndroid: AndroidHaptics, elsewhere: ImpactFeedbackStyle): Promise<void> {
-  if (browserAwaitsFirstTap()) return;
+  if (!isFeedbackAllowed()) return;
   // On Android `impactAsync` drives the vibrator itself, which takes a permission.
   await (Platform.OS === 'android'
     ? performAndroidHapticsAsync(onAndroid)

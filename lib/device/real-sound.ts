@@ -1,8 +1,7 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Platform } from 'react-native';
 import clickSound from '@/assets/sounds/click.wav';
 import type { Device } from './device';
-import { browserAwaitsFirstTap } from './real-browser';
+import { canPlay, isFeedbackAllowed } from './real-readiness';
 
 // Players take turns, so that a fast press does not cut the click before it short.
 const PLAYER_COUNT = 3;
@@ -21,10 +20,9 @@ export function createRealSound(): Device['sound'] {
   const load = (): Promise<AudioPlayer[]> => (players ??= createPlayers());
 
   async function click(): Promise<void> {
-    if (browserAwaitsFirstTap()) return;
+    if (!isFeedbackAllowed()) return;
     const player = (await load())[clicks++ % PLAYER_COUNT];
-    // The web player's failure cannot be caught. Android calls a player that has ended "not loaded".
-    if (!player || (Platform.OS === 'web' && !player.isLoaded)) return;
+    if (!player || !canPlay(player)) return;
     await player.seekTo(0);
     player.play();
   }

@@ -18,7 +18,7 @@ import {
   applyFunction,
   negated,
   negatedValue,
-  shareOf,
+  percentageOf,
   type UnaryFunction,
   valueOf,
 } from './operand';
@@ -47,11 +47,11 @@ function addOperator(draft: Draft, operator: Operator): Draft {
 function applyToEntry(draft: Draft, name: UnaryFunction): Draft {
   const { pending } = draft;
   const operand = operandIn(draft);
-  if (!operand || operand.kind === 'share') return draft;
-  const isShare = name === 'percent' && pending !== null && isAdditive(pending.operator);
+  if (!operand || operand.kind === 'percentage') return draft;
+  const isPercentage = name === 'percent' && pending !== null && isAdditive(pending.operator);
   return {
     ...draft,
-    entry: isShare ? shareOf(pending.sum, operand) : applyFunction(name, operand),
+    entry: isPercentage ? percentageOf(pending.sum, operand) : applyFunction(name, operand),
   };
 }
 
@@ -115,6 +115,6 @@ export function advance(calculation: Calculation, command: Command): Calculation
   }
   return attempt<Calculation>(
     () => advanceDraft(draftOf(calculation), command),
-    (fault) => ({ phase: 'failed', fault, before: calculation, cause: command }),
+    (error) => ({ phase: 'failed', error, before: calculation, cause: command }),
   );
 }

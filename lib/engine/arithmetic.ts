@@ -5,14 +5,14 @@
 import { Decimal } from 'decimal.js';
 
 export type Amount = Decimal;
-export type FaultCode = 'divZero' | 'domain' | 'overflow';
+export type ErrorCode = 'divZero' | 'domain' | 'overflow';
 
 // Twenty working digits would show 1 ÷ 3 × 3 − 1 as −1e-20. With eighty, rounding noise stays far
 // enough below the trusted digits to be told from a true remainder.
 const WORKING_DIGITS = 80;
 const TRUSTED_DIGITS = 40;
 const NOISE_ORDERS = 50;
-const LARGEST_EXPONENT = 99;
+const MAX_EXPONENT = 99;
 
 const Guarded = Decimal.clone({
   precision: WORKING_DIGITS,
@@ -29,20 +29,20 @@ export function toAmount(text: string): Amount {
 export const ZERO = toAmount('0');
 export const PI = toAmount('3.14159265358979');
 
-class ArithmeticFault extends Error {
-  readonly code: FaultCode;
+class ArithmeticError extends Error {
+  readonly code: ErrorCode;
 
-  constructor(code: FaultCode) {
+  constructor(code: ErrorCode) {
     super(code);
     this.code = code;
   }
 }
 
-export function attempt<T>(work: () => T, onFault: (code: FaultCode) => T): T {
+export function attempt<T>(work: () => T, onError: (code: ErrorCode) => T): T {
   try {
     return work();
   } catch (error) {
-    if (error instanceof ArithmeticFault) return onFault(error.code);
+    if (error instanceof ArithmeticError) return onError(error.code);
     throw error;
   }
 }
@@ -53,11 +53,11 @@ export function trusted(amount: Amount): Amount {
 }
 
 export function isInRange(amount: Amount): boolean {
-  return Math.abs(trusted(amount).e) <= LARGEST_EXPONENT;
+  return Math.abs(trusted(amount).e) <= MAX_EXPONENT;
 }
 
 function checked(amount: Amount): Amount {
-  if (!isInRange(amount)) throw new ArithmeticFault('overflow');
+  if (!isInRange(amount)) throw new ArithmeticError('overflow');
   return amount.isZero() ? ZERO : amount;
 }
 
@@ -77,7 +77,7 @@ export function multiply(left: Amount, right: Amount): Amount {
 }
 
 export function divide(left: Amount, right: Amount): Amount {
-  if (right.isZero()) throw new ArithmeticFault('divZero');
+  if (right.isZero()) throw new ArithmeticError('divZero');
   return checked(left.dividedBy(right));
 }
 
@@ -86,6 +86,6 @@ export function hundredth(amount: Amount): Amount {
 }
 
 export function squareRoot(amount: Amount): Amount {
-  if (amount.lessThan(0)) throw new ArithmeticFault('domain');
+  if (amount.lessThan(0)) throw new ArithmeticError('domain');
   return checked(amount.squareRoot());
 }

@@ -1,5 +1,5 @@
 /** The states that a calculation can be in, and the commands that move it between them. */
-import type { Amount, FaultCode } from './arithmetic';
+import type { Amount, ErrorCode } from './arithmetic';
 import { extend, type Joint, type Link, type Operator } from './chain';
 import { type Operand, type Source, type UnaryFunction, type Value, valueOf } from './operand';
 
@@ -27,7 +27,7 @@ export type Draft = {
 export type Finished = { phase: 'finished'; result: Value; last: Link; draft: Draft };
 export type Failed = {
   phase: 'failed';
-  fault: FaultCode;
+  error: ErrorCode;
   before: Draft | Finished;
   cause: Command;
 };

@@ -37,8 +37,8 @@ export function join(left: Link, operator: Operator): Joint {
 
 /** Whether the part left of the operator needs brackets to be read as it is worked out. */
 export function closesBracket({ left, operator }: Joint, right: Operand | null): boolean {
-  if (right?.kind === 'share') return left.count > 1;
-  return left.operand.kind === 'share' && !isAdditive(operator);
+  if (right?.kind === 'percentage') return left.count > 1;
+  return left.operand.kind === 'percentage' && !isAdditive(operator);
 }
 
 function termAfter({ left, operator }: Joint, amount: Amount): Amount {
@@ -66,5 +66,5 @@ export function extend(joint: Joint | null, operand: Operand): Link {
     term: termAfter(joint, amount),
   };
   // a + b% is the product a·(1 + b/100), so a later × or ÷ takes all of it.
-  return operand.kind === 'share' ? { ...link, sum: ZERO, term: totalOf(link) } : link;
+  return operand.kind === 'percentage' ? { ...link, sum: ZERO, term: totalOf(link) } : link;
 }

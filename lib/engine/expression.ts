@@ -1,8 +1,8 @@
 /** Writes a calculation out for the expression line and for recent results. */
 import { type Calculation, type Draft, draftOf, type Failed, operandIn } from './calculation';
 import { closesBracket, type Joint, type Link, type Operator } from './chain';
-import { equalitySign, groupedNumeral, MINUS } from './numerals';
-import { type Notation, notationAfter, type Operand, tidied } from './operand';
+import { equalitySign, groupDigits, MINUS } from './format';
+import { normalized, type Notation, notationAfter, type Operand } from './operand';
 
 /** A key's label stays apart from the text around it, whose decimal marks follow the language. */
 export type Piece = string | { label: string };
@@ -49,9 +49,9 @@ function writeNotation(notation: Notation): Piece[] {
 }
 
 function writeOperand(operand: Operand): Piece[] {
-  if (operand.kind === 'typed') return [groupedNumeral(operand.text)];
+  if (operand.kind === 'typed') return [groupDigits(operand.text)];
   return writeNotation(
-    operand.kind === 'share' ? notationAfter('percent', operand.rate) : operand.notation,
+    operand.kind === 'percentage' ? notationAfter('percent', operand.rate) : operand.notation,
   );
 }
 
@@ -65,7 +65,7 @@ function writeJoint(joint: Joint | null, right: Operand | null): string {
 export function writeLinks(last: Link, skipped: number): Piece[] {
   const pieces: Piece[] = [];
   for (let link: Link | undefined = last; link && link.count > skipped; link = link.joint?.left) {
-    const operand = link.operand.kind === 'typed' ? tidied(link.operand) : link.operand;
+    const operand = link.operand.kind === 'typed' ? normalized(link.operand) : link.operand;
     pieces.unshift(writeJoint(link.joint, operand), ...writeOperand(operand));
   }
   return merged(pieces);
@@ -90,7 +90,8 @@ function writeDraft(draft: Draft, entry: Piece[] = writeEntry(draft)): WrittenEx
 function writeFailed({ before, cause }: Failed): WrittenExpression {
   const draft = draftOf(before);
   const operand = operandIn(draft);
-  if (cause.type !== 'function' || !operand || operand.kind === 'share') return writeDraft(draft);
+  if (cause.type !== 'function' || !operand || operand.kind === 'percentage')
+    return writeDraft(draft);
   return writeDraft(draft, writeNotation(notationAfter(cause.name, operand)));
 }
 

@@ -1,6 +1,6 @@
 /** The operands of a calculation, and what the one-operand keys do to them. */
 import { type Amount, hundredth, multiply, negate, squareRoot, toAmount } from './arithmetic';
-import { ENTRY_DIGITS, groupedNumeral, numeral, RESULT_DIGITS } from './numerals';
+import { ENTRY_DIGITS, formatAmount, groupDigits, RESULT_DIGITS } from './format';
 import { toggleSign } from './typing';
 
 export type UnaryFunction = 'sqrt' | 'square' | 'percent';
@@ -20,11 +20,11 @@ export type Source = 'given' | 'recalled' | 'derived';
 type Typed = { kind: 'typed'; text: string };
 export type Value = { kind: 'value'; amount: Amount; source: Source; notation: Notation };
 /** A percentage after + or −: `amount` is `rate` per cent of everything to its left. */
-type Share = { kind: 'share'; amount: Amount; rate: Value };
+type Percentage = { kind: 'percentage'; amount: Amount; rate: Value };
 export type Plain = Typed | Value;
-export type Operand = Plain | Share;
+export type Operand = Plain | Percentage;
 
-const DEEPEST_NOTATION = 3;
+const MAX_NESTING = 3;
 
 const UNARY_FUNCTIONS: Record<UnaryFunction, (amount: Amount) => Amount> = {
   sqrt: squareRoot,
@@ -39,7 +39,7 @@ export function digitsShown(source: Source): number {
 export function valueOf(amount: Amount, source: Source, label: string | null = null): Value {
   const notation: Notation =
     label === null
-      ? { kind: 'numeral', text: numeral(amount, digitsShown(source)) }
+      ? { kind: 'numeral', text: formatAmount(amount, digitsShown(source)) }
       : { kind: 'label', label };
   return { kind: 'value', amount, source, notation };
 }
@@ -49,20 +49,20 @@ export function amountOf(operand: Operand): Amount {
 }
 
 /** Typed text without what only typing needs: `5.` becomes `5`, and `-0` becomes `0`. */
-export function tidied(operand: Typed): Typed {
+export function normalized(operand: Typed): Typed {
   return { kind: 'typed', text: amountOf(operand).toFixed() };
 }
 
 function asValue(operand: Plain): Value {
   if (operand.kind === 'value') return operand;
-  const notation: Notation = { kind: 'numeral', text: groupedNumeral(tidied(operand).text) };
+  const notation: Notation = { kind: 'numeral', text: groupDigits(normalized(operand).text) };
   return { kind: 'value', amount: amountOf(operand), source: 'given', notation };
 }
 
 export function notationAfter(applied: UnaryFunction | 'negate', operand: Plain): Notation {
   const { notation, amount, source } = asValue(operand);
   const depth = notation.kind === 'applied' ? notation.depth + 1 : 1;
-  if (depth > DEEPEST_NOTATION) return notationAfter(applied, valueOf(amount, source));
+  if (depth > MAX_NESTING) return notationAfter(applied, valueOf(amount, source));
   return { kind: 'applied', applied, inner: notation, depth };
 }
 
@@ -71,8 +71,12 @@ export function applyFunction(name: UnaryFunction, operand: Plain): Value {
   return { kind: 'value', amount, source: 'derived', notation: notationAfter(name, operand) };
 }
 
-export function shareOf(whole: Amount, rate: Plain): Share {
-  return { kind: 'share', amount: multiply(whole, hundredth(amountOf(rate))), rate: asValue(rate) };
+export function percentageOf(whole: Amount, rate: Plain): Percentage {
+  return {
+    kind: 'percentage',
+    amount: multiply(whole, hundredth(amountOf(rate))),
+    rate: asValue(rate),
+  };
 }
 
 export function negatedValue(value: Value): Value {
@@ -93,7 +97,11 @@ export function negated(operand: Operand): Operand {
       return { kind: 'typed', text: toggleSign(operand.text) };
     case 'value':
       return negatedValue(operand);
-    case 'share':
-      return { kind: 'share', amount: negate(operand.amount), rate: negatedValue(operand.rate) };
+    case 'percentage':
+      return {
+        kind: 'percentage',
+        amount: negate(operand.amount),
+        rate: negatedValue(operand.rate),
+      };
   }
 }

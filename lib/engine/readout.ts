@@ -2,13 +2,13 @@
 import { type Amount, attempt } from './arithmetic';
 import { type Calculation, type Draft, lastLink, operandCount } from './calculation';
 import { type Link, totalOf } from './chain';
-import { groupedNumeral, numeral } from './numerals';
-import { digitsShown, type Plain, tidied, valueOf } from './operand';
+import { formatAmount, groupDigits } from './format';
+import { digitsShown, normalized, type Plain, valueOf } from './operand';
 
 function shownBeforeOperator(link: Link): Plain {
   const { operand } = link;
-  if (operand.kind === 'share') return valueOf(totalOf(link), 'derived');
-  return operand.kind === 'typed' ? tidied(operand) : operand;
+  if (operand.kind === 'percentage') return valueOf(totalOf(link), 'derived');
+  return operand.kind === 'typed' ? normalized(operand) : operand;
 }
 
 /** The number on the result line, unrounded. There is none when cleared or in an error. */
@@ -21,19 +21,19 @@ export function shownOperand(calculation: Calculation): Plain | null {
       return pending && shownBeforeOperator(pending.left);
     case 'sign':
       return { kind: 'typed', text: '-0' };
-    case 'share':
+    case 'percentage':
       return valueOf(entry.amount, 'derived');
     default:
       return entry;
   }
 }
 
-export function shownNumeral(calculation: Calculation): string {
+export function resultText(calculation: Calculation): string {
   const operand = shownOperand(calculation);
   if (!operand) return '0';
   return operand.kind === 'typed'
-    ? groupedNumeral(operand.text)
-    : numeral(operand.amount, digitsShown(operand.source));
+    ? groupDigits(operand.text)
+    : formatAmount(operand.amount, digitsShown(operand.source));
 }
 
 export function hasSubtotal(calculation: Calculation): calculation is Draft {

@@ -1,5 +1,5 @@
 /** Edits the text of a number being typed. The text may be empty, or only its sign. */
-import { ENTRY_DIGITS } from './numerals';
+import { ENTRY_DIGITS } from './format';
 
 /** The zero before a decimal point is not one of them. */
 export function typedDigitCount(text: string): number {

@@ -1,14 +1,14 @@
 /** From the text in a Shape Form's fields to its result, or to a problem for each field at fault. */
 import type { ShapeId } from '@/constants/shape-drawings';
 import { type Amount, isInRange } from '@/lib/engine/arithmetic';
-import { type NumberProblem, type ReadNumber, readNumber } from '@/lib/numbers/read-number';
+import { type NumberError, type ParsedNumber, parseNumberText } from '@/lib/numbers/parse-number';
 import type { Language } from '@/lib/settings';
 import type { DimensionRole, Lengths, Letter } from './dimensions';
 import type { Breach } from './limits';
 import { type Formula, type Quantity, SHAPES } from './shapes';
 
 export type FieldTexts = Partial<Record<Letter, string>>;
-type FieldProblem = { code: NumberProblem | 'notPositive' | 'tooLarge' | 'tooSmall' } | Breach;
+type FieldError = { code: NumberError | 'notPositive' | 'tooLarge' | 'tooSmall' } | Breach;
 
 export type FormField = {
   letter: Letter;
@@ -16,25 +16,25 @@ export type FormField = {
   text: string;
   optional: boolean;
   /** Null unless the text is a valid length. */
-  reading: ReadNumber | null;
-  problem: FieldProblem | null;
+  reading: ParsedNumber | null;
+  error: FieldError | null;
 };
 type SolvedForm = { fields: FormField[]; formula: Formula; result: Amount | null };
 
-const LONGEST_LENGTH = 1e9;
+const MAX_DIMENSION = 1e9;
 
-function readLength(text: string, language: Language): Pick<FormField, 'reading' | 'problem'> {
-  const reading = readNumber(text, language);
+function parseDimension(text: string, language: Language): Pick<FormField, 'reading' | 'error'> {
+  const reading = parseNumberText(text, language);
   if (!reading.ok) {
     return {
       reading: null,
-      problem: reading.problem === 'empty' ? null : { code: reading.problem },
+      error: reading.error === 'empty' ? null : { code: reading.error },
     };
   }
-  if (!reading.amount.greaterThan(0)) return { reading: null, problem: { code: 'notPositive' } };
-  if (reading.amount.greaterThan(LONGEST_LENGTH))
-    return { reading: null, problem: { code: 'tooLarge' } };
-  return { reading, problem: null };
+  if (!reading.amount.greaterThan(0)) return { reading: null, error: { code: 'notPositive' } };
+  if (reading.amount.greaterThan(MAX_DIMENSION))
+    return { reading: null, error: { code: 'tooLarge' } };
+  return { reading, error: null };
 }
 
 export function solveForm(
@@ -48,20 +48,20 @@ export function solveForm(
   const known: Partial<Lengths> = {};
   const fields = (quantity.figure ?? shape).dimensions.map(([letter, role]): FormField => {
     const text = texts[letter] ?? '';
-    const { reading, problem } = readLength(text, language);
+    const { reading, error } = parseDimension(text, language);
     known[letter] = reading?.amount;
-    return { letter, role, text, optional: !formula.needs.includes(letter), reading, problem };
+    return { letter, role, text, optional: !formula.needs.includes(letter), reading, error };
   });
 
-  function blame(letter: Letter, problem: FieldProblem): void {
-    for (const field of fields) if (field.letter === letter) field.problem ??= problem;
+  function blame(letter: Letter, error: FieldError): void {
+    for (const field of fields) if (field.letter === letter) field.error ??= error;
   }
 
   for (const limit of shape.limits ?? []) {
     const breach = limit(known);
     if (breach) blame(breach.letter, breach);
   }
-  if (fields.some((field) => field.problem || (!field.optional && !field.reading))) {
+  if (fields.some((field) => field.error || (!field.optional && !field.reading))) {
     return { fields, formula, result: null };
   }
 

@@ -1,9 +1,9 @@
 // Hermes has no Intl.Segmenter.
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-export const LONGEST_LABEL = 6;
+export const MAX_LABEL_LENGTH = 6;
 
-export function tidyLabel(text: string): string {
+export function normalizeLabel(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\s\u200b]+/g, ' ')
@@ -12,5 +12,5 @@ export function tidyLabel(text: string): string {
 
 /** Counts characters as people see them: an accented letter or an emoji is one. */
 export function labelLength(text: string): number {
-  return countGraphemes(tidyLabel(text));
+  return countGraphemes(normalizeLabel(text));
 }

@@ -1,9 +1,9 @@
 /** What is written on a key, and what a screen reader calls it. */
-import { KEY_COLOURS } from '@/constants/key-colours';
+import { KEY_COLORS } from '@/constants/key-colors';
 import { toAmount } from '@/lib/engine/arithmetic';
 import { OPERATOR_SIGNS } from '@/lib/engine/expression';
-import { MINUS } from '@/lib/engine/numerals';
-import { localise, localNumeral } from '@/lib/numbers/localise';
+import { MINUS } from '@/lib/engine/format';
+import { formatLocalAmount, localize } from '@/lib/numbers/localize';
 import type { Language } from '@/lib/settings';
 import type { Translate } from '@/lib/translate';
 import { type BaseKeyId, isDigitKey } from './base-keys';
@@ -17,7 +17,7 @@ const BASE_SIGNS = { ...OPERATOR_SIGNS, dot: '.', eq: '=', clear: 'C', sign: '±
 
 /** Backspace has an icon instead: the typeface lacks its sign. */
 export function baseKeySign(keyId: Exclude<BaseKeyId, 'back'>, language: Language): string {
-  return isDigitKey(keyId) ? keyId.slice(1) : localise(BASE_SIGNS[keyId], language);
+  return isDigitKey(keyId) ? keyId.slice(1) : localize(BASE_SIGNS[keyId], language);
 }
 
 export function baseKeyName(keyId: BaseKeyId, t: Translate): string {
@@ -35,7 +35,7 @@ export function placementName(
     key: baseKeyName(keyId, t),
     row: Math.round(top / grid.rowHeight) + 1,
     column: Math.round(left / grid.columnWidth) + 1,
-    colour: t(`colour.${KEY_COLOURS[colorIndex].name}`),
+    color: t(`color.${KEY_COLORS[colorIndex].name}`),
   });
 }
 
@@ -48,10 +48,10 @@ export function progKeyLegend(key: ProgKey, language: Language): Legend {
     case 'mem':
       return {
         title: 'MEM',
-        detail: key.memValue && localNumeral(toAmount(key.memValue), language),
+        detail: key.memValue && formatLocalAmount(toAmount(key.memValue), language),
       };
     case 'number': {
-      const value = localise(key.value, language).replace(/^-/, MINUS);
+      const value = localize(key.value, language).replace(/^-/, MINUS);
       return key.label === null
         ? { title: value, detail: null }
         : { title: key.label, detail: value };

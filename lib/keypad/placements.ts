@@ -1,11 +1,11 @@
 /** The position and colour of each base key. */
-import { type ColourIndex, NEUTRAL } from '@/constants/key-colours';
+import { type ColorIndex, NEUTRAL } from '@/constants/key-colors';
 import { BASE_KEY_IDS, type BaseKeyId } from './base-keys';
 import { WIDE_POSITION } from './grid';
 
-export type Placement = { keyId: BaseKeyId; position: number; colorIndex: ColourIndex };
+export type Placement = { keyId: BaseKeyId; position: number; colorIndex: ColorIndex };
 
-export const FIRST_PLACEMENTS: Placement[] = BASE_KEY_IDS.map((keyId, index) => ({
+export const DEFAULT_PLACEMENTS: Placement[] = BASE_KEY_IDS.map((keyId, index) => ({
   keyId,
   position: index > WIDE_POSITION ? index + 1 : index,
   colorIndex: NEUTRAL,
@@ -22,10 +22,10 @@ export function swapInto(placements: Placement[], keyId: BaseKeyId, position: nu
   });
 }
 
-export function recolour(
+export function recolor(
   placements: Placement[],
   keyId: BaseKeyId,
-  colorIndex: ColourIndex,
+  colorIndex: ColorIndex,
 ): Placement[] {
   return placements.map((placement) =>
     placement.keyId === keyId ? { ...placement, colorIndex } : placement,

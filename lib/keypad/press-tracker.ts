@@ -3,8 +3,8 @@
  * down, so two rolling thumbs lose nothing and keep their order.
  */
 export type PressTarget = {
-  onTap: () => void;
-  onHold?: () => void;
+  onPress: () => void;
+  onLongPress?: () => void;
   showPressed?: (pressed: boolean) => void;
 };
 export type PressFeedback = { keyDown: () => void; keyHeld: () => void };
@@ -18,7 +18,7 @@ export type PressTracker = {
   hold: (target: PressTarget) => void;
 };
 
-export const HOLD_MS = 450;
+export const LONG_PRESS_MS = 450;
 
 export function createPressTracker(feedback: PressFeedback): PressTracker {
   let waiting: PressTarget | null = null;
@@ -33,29 +33,29 @@ export function createPressTracker(feedback: PressFeedback): PressTracker {
   }
 
   function hold(target: PressTarget): void {
-    if (!target.onHold) return;
+    if (!target.onLongPress) return;
     takeWaiting();
     feedback.keyHeld();
-    target.onHold();
+    target.onLongPress();
   }
 
   return {
     down(target) {
-      takeWaiting()?.onTap();
+      takeWaiting()?.onPress();
       waiting = target;
       target.showPressed?.(true);
-      if (target.onHold) holdTimer = setTimeout(() => hold(target), HOLD_MS);
+      if (target.onLongPress) holdTimer = setTimeout(() => hold(target), LONG_PRESS_MS);
       feedback.keyDown();
     },
     release(target) {
-      if (waiting === target) takeWaiting()?.onTap();
+      if (waiting === target) takeWaiting()?.onPress();
     },
     cancel(target) {
       if (waiting === target) takeWaiting();
     },
     activate(target) {
-      takeWaiting()?.onTap();
-      target.onTap();
+      takeWaiting()?.onPress();
+      target.onPress();
       feedback.keyDown();
     },
     hold,

@@ -1,5 +1,5 @@
 /** The eight programmable keys: what they can hold and what a tap on one sends. */
-import { type ColourIndex, NEUTRAL } from '@/constants/key-colours';
+import { type ColorIndex, NEUTRAL } from '@/constants/key-colors';
 import { type Amount, PI, toAmount } from '@/lib/engine/arithmetic';
 import { type Command, valueCommand } from '@/lib/engine/calculation';
 import { OPERATOR_SIGNS } from '@/lib/engine/expression';
@@ -15,7 +15,7 @@ export type KeyContent =
   | { type: 'number'; value: string; label: string | null }
   | { type: 'function'; op: Operation }
   | { type: 'mem'; memValue: string | null };
-export type ProgKey = KeyContent & { slot: number; colorIndex: ColourIndex };
+export type ProgKey = KeyContent & { slot: number; colorIndex: ColorIndex };
 
 export const OPERATION_SIGNS: Record<Operation, string> = {
   ...OPERATOR_SIGNS,
@@ -29,7 +29,7 @@ export function emptyKey(slot: number): ProgKey {
   return { slot, type: 'empty', colorIndex: NEUTRAL };
 }
 
-export const FIRST_PROG_KEYS: ProgKey[] = Array.from({ length: 8 }, (_, slot) => emptyKey(slot));
+export const DEFAULT_PROG_KEYS: ProgKey[] = Array.from({ length: 8 }, (_, slot) => emptyKey(slot));
 
 export function operationCommand(op: Operation): Command {
   switch (op) {

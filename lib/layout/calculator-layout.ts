@@ -2,7 +2,7 @@
  * Shares the screen out among the display, the shape row and the keys. It depends on the screen
  * alone, so nothing that the display shows can move a key.
  */
-import { TOUCH_SIZE, WIDEST_PAGE } from '@/constants/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { BASE_ROWS, type KeyGrid, KEYS_PER_ROW, PROG_ROWS } from '@/lib/keypad/grid';
 
 export type Size = { width: number; height: number };
@@ -18,23 +18,23 @@ export type CalculatorLayout = {
   baseGrid: KeyGrid;
 };
 
-const SHORTEST_DISPLAY = 130;
-const SHORTEST_KEY = 40;
+const MIN_DISPLAY_HEIGHT = 130;
+const MIN_KEY_HEIGHT = 40;
 const DISPLAY_SHARE = 0.32;
 const BASE_TO_PROG_HEIGHT = 1.28;
-const TALLEST_STACK = 1000;
-const LARGEST_PANES: Size = { width: 1040, height: 600 };
+const MAX_PORTRAIT_HEIGHT = 1000;
+const MAX_LANDSCAPE_SIZE: Size = { width: 1040, height: 600 };
 /** Any narrower, and eight keys side by side would be too thin for a thumb. */
-const NARROWEST_PANES = 480;
+const MIN_LANDSCAPE_WIDTH = 480;
 
 type Heights = { display: number; prog: number; base: number };
 
 /** Heights here include the gap. `height` is what the shape row leaves. */
 function stackedHeights(height: number, gap: number): Heights {
-  const touchRow = TOUCH_SIZE + gap;
+  const touchRow = MIN_TOUCH_SIZE + gap;
   const rows = PROG_ROWS + BASE_ROWS;
   const roomyDisplay = Math.min(height * DISPLAY_SHARE, height - rows * touchRow);
-  const display = Math.max(SHORTEST_DISPLAY + gap, roomyDisplay);
+  const display = Math.max(MIN_DISPLAY_HEIGHT + gap, roomyDisplay);
   const keys = height - display;
   const evenRow = Math.min(touchRow, keys / rows);
   const prog = Math.max(evenRow, keys / (PROG_ROWS + BASE_ROWS * BASE_TO_PROG_HEIGHT));
@@ -42,27 +42,29 @@ function stackedHeights(height: number, gap: number): Heights {
 }
 
 function paneHeights(height: number, gap: number): Heights {
-  const base = (height + TOUCH_SIZE + gap) / BASE_ROWS;
-  const roomyProg = Math.max(TOUCH_SIZE + gap, base / BASE_TO_PROG_HEIGHT);
-  const prog = Math.min(roomyProg, (height - SHORTEST_DISPLAY - gap) / PROG_ROWS);
+  const base = (height + MIN_TOUCH_SIZE + gap) / BASE_ROWS;
+  const roomyProg = Math.max(MIN_TOUCH_SIZE + gap, base / BASE_TO_PROG_HEIGHT);
+  const prog = Math.min(roomyProg, (height - MIN_DISPLAY_HEIGHT - gap) / PROG_ROWS);
   return { display: height - PROG_ROWS * prog, prog, base };
 }
 
-export function layOutCalculator(screen: Size, mirrored: boolean): CalculatorLayout {
-  const twoPanes = screen.width > screen.height && screen.width >= NARROWEST_PANES;
+export function getCalculatorLayout(screen: Size, mirrored: boolean): CalculatorLayout {
+  const twoPanes = screen.width > screen.height && screen.width >= MIN_LANDSCAPE_WIDTH;
   const isTight = screen.height < (twoPanes ? 360 : 700);
   const gap = isTight ? 6 : 8;
   const margin = isTight ? 5 : 10;
-  const largest = twoPanes ? LARGEST_PANES : { width: WIDEST_PAGE, height: TALLEST_STACK };
+  const largest = twoPanes
+    ? MAX_LANDSCAPE_SIZE
+    : { width: MAX_CONTENT_WIDTH, height: MAX_PORTRAIT_HEIGHT };
   const width = Math.min(screen.width - 2 * margin, largest.width);
   const height = Math.min(screen.height - 2 * margin, largest.height);
   const paneWidth = twoPanes ? width / 2 : width;
 
-  const heights = (twoPanes ? paneHeights : stackedHeights)(height - TOUCH_SIZE - gap, gap);
-  const scrolls = Math.min(heights.prog, heights.base) - gap < SHORTEST_KEY;
+  const heights = (twoPanes ? paneHeights : stackedHeights)(height - MIN_TOUCH_SIZE - gap, gap);
+  const scrolls = Math.min(heights.prog, heights.base) - gap < MIN_KEY_HEIGHT;
   const grid = (rows: number, rowHeight: number): KeyGrid => ({
     columnWidth: paneWidth / KEYS_PER_ROW,
-    rowHeight: scrolls ? Math.max(rowHeight, TOUCH_SIZE + gap) : rowHeight,
+    rowHeight: scrolls ? Math.max(rowHeight, MIN_TOUCH_SIZE + gap) : rowHeight,
     rows,
     gap,
     mirrored,
@@ -79,12 +81,15 @@ export function layOutCalculator(screen: Size, mirrored: boolean): CalculatorLay
 
 /** The calculator's base grid, made lower where `height` needs it. */
 export function shrinkGrid(grid: KeyGrid, height: number): KeyGrid {
-  const rowHeight = Math.max(SHORTEST_KEY + grid.gap, Math.min(grid.rowHeight, height / grid.rows));
+  const rowHeight = Math.max(
+    MIN_KEY_HEIGHT + grid.gap,
+    Math.min(grid.rowHeight, height / grid.rows),
+  );
   return { ...grid, rowHeight };
 }
 
 /** The width of a tile with its gap. Unless all fit, the edge cuts one, to show that more follow. */
 export function shapeTilePitch(rowWidth: number, gap: number, tiles: number): number {
-  const fitting = rowWidth / (TOUCH_SIZE + gap);
+  const fitting = rowWidth / (MIN_TOUCH_SIZE + gap);
   return rowWidth / (fitting >= tiles ? tiles : Math.floor(fitting - 0.55) + 0.55);
 }

@@ -17,7 +17,7 @@ type DisplayLayout = {
 
 export const LINE_SPACING = 1.25;
 
-const ROOMY_HEIGHT = 236;
+const REGULAR_HEIGHT = 236;
 const COMPACT_BELOW = 176;
 const TYPE_SIZES: Record<DisplaySize, { result: number; least: number; expression: number }> = {
   large: { result: 76, least: 48, expression: 23 },
@@ -25,10 +25,10 @@ const TYPE_SIZES: Record<DisplaySize, { result: number; least: number; expressio
   small: { result: 44, least: 32, expression: 18 },
 };
 
-export function layOutDisplay({ width, height }: Size, setting: DisplaySize): DisplayLayout {
+export function getDisplayLayout({ width, height }: Size, setting: DisplaySize): DisplayLayout {
   const compact = height < COMPACT_BELOW;
   const padding = compact ? 14 : 20;
-  const scale = Math.min(1.3, height / ROOMY_HEIGHT);
+  const scale = Math.min(1.3, height / REGULAR_HEIGHT);
   const sizes = TYPE_SIZES[setting];
   const expressionSize = Math.round(sizes.expression * Math.max(compact ? 0.8 : 0.9, scale));
   return {

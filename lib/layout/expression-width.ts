@@ -2,7 +2,7 @@
 import type { Calculation } from '@/lib/engine/calculation';
 import type { Link } from '@/lib/engine/chain';
 import { type Piece, writeExpression, writeLinks } from '@/lib/engine/expression';
-import { emsOf } from './fit-text';
+import { widthInEms } from './fit-text';
 
 /** A key's label is set smaller, on a chip. Both figures are in the line's ems. */
 export const LABEL_CHIP = { scale: 0.85, padding: 0.33 };
@@ -11,8 +11,8 @@ const emsUpTo = new WeakMap<Link, number>();
 
 function pieceEms(piece: Piece): number {
   return typeof piece === 'string'
-    ? emsOf(piece)
-    : emsOf(piece.label) * LABEL_CHIP.scale + 2 * LABEL_CHIP.padding;
+    ? widthInEms(piece)
+    : widthInEms(piece.label) * LABEL_CHIP.scale + 2 * LABEL_CHIP.padding;
 }
 
 function piecesEms(pieces: Piece[]): number {
@@ -30,5 +30,5 @@ function settledEms(last: Link | null): number {
 
 export function expressionEms(calculation: Calculation): number {
   const { brackets, settled, tail } = writeExpression(calculation);
-  return brackets * emsOf('(') + settledEms(settled) + piecesEms(tail);
+  return brackets * widthInEms('(') + settledEms(settled) + piecesEms(tail);
 }

@@ -16,19 +16,19 @@ const WIDEST_EM = 1.25;
 /** Some text engines round each advance to a whole pixel. */
 const ROUNDING_PER_CHARACTER = 0.5;
 
-export function emsOf(text: string): number {
+export function widthInEms(text: string): number {
   return [...text].reduce(
     (sum, character) => sum + (EM_WIDTHS.find(([set]) => set.test(character))?.[1] ?? WIDEST_EM),
     0,
   );
 }
 
-export function fittingSize(
+export function fitFontSize(
   text: string,
   width: number,
-  largest: number,
-  smallest: number = 1,
+  maxSize: number,
+  minSize: number = 1,
 ): number {
-  const fitting = Math.floor((width - text.length * ROUNDING_PER_CHARACTER) / emsOf(text));
-  return Math.max(smallest, Math.min(largest, fitting));
+  const fitting = Math.floor((width - text.length * ROUNDING_PER_CHARACTER) / widthInEms(text));
+  return Math.max(minSize, Math.min(maxSize, fitting));
 }

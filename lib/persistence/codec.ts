@@ -1,4 +1,4 @@
-import type { Salvage } from './salvage';
+import type { LenientParser } from './lenient-parser';
 
 /** How one part of the app's state is kept under one storage key. */
 export type Codec<T> = {
@@ -8,7 +8,7 @@ export type Codec<T> = {
   /** Null stores nothing: the key is removed. */
   encode: (value: T) => unknown;
   /** Takes any JSON, keeps what is good in it, and fills in the rest from `fallback`. */
-  decode: (json: unknown, fallback: T, salvage: Salvage) => T;
+  decode: (json: unknown, fallback: T, parser: LenientParser) => T;
   /** Lays what the user changed from `assumed` to `current` over what turned out to be `stored`. */
-  overlay: (versions: { stored: T; assumed: T; current: T }) => T;
+  merge: (versions: { stored: T; assumed: T; current: T }) => T;
 };

@@ -1,7 +1,7 @@
 /** Of a calculation, only the number on the result line is stored. */
 import { toAmount } from '@/lib/engine/arithmetic';
 import { type Calculation, startWith } from '@/lib/engine/calculation';
-import { ENTRY_DIGITS, RESULT_DIGITS } from '@/lib/engine/numerals';
+import { ENTRY_DIGITS, RESULT_DIGITS } from '@/lib/engine/format';
 import { type Value, valueOf } from '@/lib/engine/operand';
 import { shownOperand } from '@/lib/engine/readout';
 import type { Codec } from './codec';
@@ -32,15 +32,15 @@ export const entryCodec: Codec<Calculation> = {
     return { kind: entry?.kind === 'typed' ? 'typed' : 'value', text: shown.text };
   },
 
-  decode(json, fallback, salvage) {
-    const record = salvage.record(json);
+  decode(json, fallback, parser) {
+    const record = parser.record(json);
     if (record.kind === 'typed') {
-      const text = salvage.field(FIELD.typedText, record.text, '');
+      const text = parser.field(FIELD.typedText, record.text, '');
       return /\d/.test(text) ? startWith({ kind: 'typed', text }) : fallback;
     }
-    const text = salvage.field(FIELD.amount, record.kind === 'value' && record.text, null);
+    const text = parser.field(FIELD.amount, record.kind === 'value' && record.text, null);
     return text === null ? fallback : startWith(valueFrom(text));
   },
 
-  overlay: ({ current }) => current,
+  merge: ({ current }) => current,
 };

@@ -1,12 +1,12 @@
 /** What each stored field may hold. */
 import * as v from 'valibot';
-import { COLOUR_INDEXES } from '@/constants/key-colours';
+import { COLOR_INDEXES } from '@/constants/key-colors';
 import { isInRange, toAmount } from '@/lib/engine/arithmetic';
-import { ENTRY_DIGITS } from '@/lib/engine/numerals';
+import { ENTRY_DIGITS } from '@/lib/engine/format';
 import { typedDigitCount } from '@/lib/engine/typing';
-import { labelLength, LONGEST_LABEL } from '@/lib/keypad/key-label';
+import { labelLength, MAX_LABEL_LENGTH } from '@/lib/keypad/key-label';
 import { KEY_TYPES, OPERATIONS } from '@/lib/keypad/prog-keys';
-import { DISPLAY_SIZES, LANGUAGE_CHOICES, THEME_CHOICES } from '@/lib/settings';
+import { DISPLAY_SIZES, LANGUAGE_OPTIONS, THEME_OPTIONS } from '@/lib/settings';
 
 const amount = v.pipe(
   v.string(),
@@ -17,12 +17,12 @@ const amount = v.pipe(
 
 const label = v.pipe(
   v.string(),
-  v.check((text) => labelLength(text) > 0 && labelLength(text) <= LONGEST_LABEL),
+  v.check((text) => labelLength(text) > 0 && labelLength(text) <= MAX_LABEL_LENGTH),
 );
 
 export const FIELD = {
   amount,
-  colour: v.picklist(COLOUR_INDEXES),
+  color: v.picklist(COLOR_INDEXES),
   keyType: v.picklist(KEY_TYPES),
   keyValue: v.pipe(
     amount,
@@ -32,9 +32,9 @@ export const FIELD = {
   operation: v.picklist(OPERATIONS),
   memory: v.nullish(amount, null),
   position: v.number(),
-  theme: v.picklist(THEME_CHOICES),
+  theme: v.picklist(THEME_OPTIONS),
   displaySize: v.picklist(DISPLAY_SIZES),
-  language: v.picklist(LANGUAGE_CHOICES),
+  language: v.picklist(LANGUAGE_OPTIONS),
   flag: v.boolean(),
   typedText: v.pipe(
     v.string(),

@@ -1,35 +1,35 @@
 import type { KeyContent, KeyType, ProgKey } from '@/lib/keypad/prog-keys';
 import type { Codec } from './codec';
 import { FIELD } from './field-schemas';
-import type { Fields, Salvage } from './salvage';
+import type { JsonObject, LenientParser } from './lenient-parser';
 
-function toRecord({ slot, type, colorIndex, ...content }: ProgKey): Fields {
+function toRecord({ slot, type, colorIndex, ...content }: ProgKey): JsonObject {
   return { slot, type, value: null, label: null, op: null, memValue: null, ...content, colorIndex };
 }
 
 /** A record whose type is damaged still tells it by the field that is filled. */
-function evidentType({ value, op, memValue }: Fields): KeyType {
+function evidentType({ value, op, memValue }: JsonObject): KeyType {
   if (value) return 'number';
   if (op) return 'function';
   return memValue ? 'mem' : 'empty';
 }
 
-function contentOf(record: Fields, salvage: Salvage): KeyContent {
-  const type = salvage.field(FIELD.keyType, record.type, evidentType(record));
+function contentOf(record: JsonObject, parser: LenientParser): KeyContent {
+  const type = parser.field(FIELD.keyType, record.type, evidentType(record));
   switch (type) {
     case 'empty':
       return { type };
     case 'number': {
-      const value = salvage.field(FIELD.keyValue, record.value, null);
-      const label = salvage.field(FIELD.keyLabel, record.label, null);
+      const value = parser.field(FIELD.keyValue, record.value, null);
+      const label = parser.field(FIELD.keyLabel, record.label, null);
       return value === null ? { type: 'empty' } : { type, value, label };
     }
     case 'function': {
-      const op = salvage.field(FIELD.operation, record.op, null);
+      const op = parser.field(FIELD.operation, record.op, null);
       return op === null ? { type: 'empty' } : { type, op };
     }
     case 'mem':
-      return { type, memValue: salvage.field(FIELD.memory, record.memValue, null) };
+      return { type, memValue: parser.field(FIELD.memory, record.memValue, null) };
   }
 }
 
@@ -37,8 +37,8 @@ export const progKeysCodec: Codec<ProgKey[]> = {
   storageKey: 'progKeys',
   encode: (keys) => keys.map(toRecord),
 
-  decode(json, fallback, salvage) {
-    const records = salvage.records(json);
+  decode(json, fallback, parser) {
+    const records = parser.records(json);
     const claimed = fallback.map(({ slot }) =>
       [records[slot], ...records].find((record) => record?.slot === slot),
     );
@@ -46,14 +46,14 @@ export const progKeysCodec: Codec<ProgKey[]> = {
       const { slot } = blank;
       // A record whose slot is damaged is still known by its place in the list.
       const unclaimed = claimed.includes(records[slot]) ? undefined : records[slot];
-      const record = claimed[slot] ?? salvage.lost(unclaimed);
+      const record = claimed[slot] ?? parser.lost(unclaimed);
       if (!record) return blank;
-      const colorIndex = salvage.field(FIELD.colour, record.colorIndex, blank.colorIndex);
-      return { slot, colorIndex, ...contentOf(record, salvage) };
+      const colorIndex = parser.field(FIELD.color, record.colorIndex, blank.colorIndex);
+      return { slot, colorIndex, ...contentOf(record, parser) };
     });
   },
 
-  overlay({ stored, assumed, current }) {
+  merge({ stored, assumed, current }) {
     const asText = (key: ProgKey): string => JSON.stringify(toRecord(key));
     const untouched = assumed.map(asText);
     const changed = current.filter((key) => !untouched.includes(asText(key)));

@@ -1,27 +1,27 @@
 import type { Settings } from '@/lib/settings';
 import type { Codec } from './codec';
 import { FIELD } from './field-schemas';
-import type { Fields } from './salvage';
+import type { JsonObject } from './lenient-parser';
 
 export const settingsCodec: Codec<Settings> = {
   storageKey: 'settings',
   storedAtFirstStart: true,
   encode: (settings) => settings,
 
-  decode(json, fallback, salvage) {
-    const record = salvage.record(json);
+  decode(json, fallback, parser) {
+    const record = parser.record(json);
     return {
-      theme: salvage.field(FIELD.theme, record.theme, fallback.theme),
-      displaySize: salvage.field(FIELD.displaySize, record.displaySize, fallback.displaySize),
-      leftHanded: salvage.field(FIELD.flag, record.leftHanded, fallback.leftHanded),
-      sound: salvage.field(FIELD.flag, record.sound, fallback.sound),
-      haptics: salvage.field(FIELD.flag, record.haptics, fallback.haptics),
-      language: salvage.field(FIELD.language, record.language, fallback.language),
+      theme: parser.field(FIELD.theme, record.theme, fallback.theme),
+      displaySize: parser.field(FIELD.displaySize, record.displaySize, fallback.displaySize),
+      leftHanded: parser.field(FIELD.flag, record.leftHanded, fallback.leftHanded),
+      sound: parser.field(FIELD.flag, record.sound, fallback.sound),
+      haptics: parser.field(FIELD.flag, record.haptics, fallback.haptics),
+      language: parser.field(FIELD.language, record.language, fallback.language),
     };
   },
 
-  overlay({ stored, assumed, current }) {
-    const before: Fields = assumed;
+  merge({ stored, assumed, current }) {
+    const before: JsonObject = assumed;
     const changed = Object.entries(current).filter(([name, value]) => value !== before[name]);
     return { ...stored, ...Object.fromEntries(changed) };
   },

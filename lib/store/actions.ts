@@ -1,16 +1,19 @@
 /** The changes that screens make to the state. */
-import { NEUTRAL } from '@/constants/key-colours';
+import { NEUTRAL } from '@/constants/key-colors';
 import type { Command } from '@/lib/engine/calculation';
-import { FIRST_PLACEMENTS, type Placement } from '@/lib/keypad/placements';
+import { DEFAULT_PLACEMENTS, type Placement } from '@/lib/keypad/placements';
 import { type ProgKey, progKeyCommand } from '@/lib/keypad/prog-keys';
 import type { Settings } from '@/lib/settings';
-import { afterCommand } from './after-command';
+import { applyCommand } from './apply-command';
 import type { AppStore, Overlay } from './state';
 
+export type PressOutcome = 'sent' | 'emptyMemory' | 'openedEditor';
+
 export type Actions = {
-  send: (command: Command) => void;
+  /** Returns false when the calculation is too long to take the command. */
+  send: (command: Command) => boolean;
   undo: () => void;
-  tapProgKey: (slot: number, onEmptyMemory: () => void) => void;
+  pressProgKey: (slot: number) => PressOutcome;
   editProgKey: (slot: number) => void;
   saveProgKey: (key: ProgKey) => void;
   savePlacements: (placements: Placement[]) => void;
@@ -24,25 +27,34 @@ export type Actions = {
 };
 
 export function createActions({ getState, setState }: AppStore): Actions {
-  const send = (command: Command): void => setState((state) => afterCommand(state, command));
-  const openOverlay = (overlay: Overlay): void => setState({ overlay, clipboardOffered: false });
+  function send(command: Command): boolean {
+    const change = applyCommand(getState(), command);
+    setState(change ?? { message: { code: 'calculationFull' } });
+    return change !== null;
+  }
+
+  const openOverlay = (overlay: Overlay): void => setState({ overlay, clipboardMenuOpen: false });
 
   function editProgKey(slot: number): void {
     const progKey = getState().progKeys[slot];
     if (progKey) openOverlay({ kind: 'keyEditor', progKey });
   }
 
-  function tapProgKey(slot: number, onEmptyMemory: () => void): void {
+  function pressProgKey(slot: number): PressOutcome {
     const progKey = getState().progKeys[slot];
     const command = progKey && progKeyCommand(progKey);
-    if (command) send(command);
-    else if (progKey?.type === 'mem') onEmptyMemory();
-    else editProgKey(slot);
+    if (command) {
+      send(command);
+      return 'sent';
+    }
+    if (progKey?.type === 'mem') return 'emptyMemory';
+    editProgKey(slot);
+    return 'openedEditor';
   }
 
   return {
     send,
-    tapProgKey,
+    pressProgKey,
     editProgKey,
     undo: () =>
       setState(({ undoable, calculation }) => ({
@@ -56,7 +68,7 @@ export function createActions({ getState, setState }: AppStore): Actions {
     savePlacements: (basePlacements) => setState({ basePlacements }),
     resetKeypad: () =>
       setState(({ progKeys }) => ({
-        basePlacements: FIRST_PLACEMENTS,
+        basePlacements: DEFAULT_PLACEMENTS,
         progKeys: progKeys.map((key) => ({ ...key, colorIndex: NEUTRAL })),
       })),
     changeSettings: (change) =>

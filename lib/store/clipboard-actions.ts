@@ -2,16 +2,16 @@
 import type { Device } from '@/lib/device/device';
 import { type Amount, isInRange } from '@/lib/engine/arithmetic';
 import { valueCommand } from '@/lib/engine/calculation';
-import { ENTRY_DIGITS } from '@/lib/engine/numerals';
-import { shownNumeral } from '@/lib/engine/readout';
-import { portable } from '@/lib/numbers/localise';
-import { type NumberProblem, readLongNumber } from '@/lib/numbers/read-number';
+import { ENTRY_DIGITS } from '@/lib/engine/format';
+import { resultText } from '@/lib/engine/readout';
+import { toPlainNumber } from '@/lib/numbers/localize';
+import { type NumberError, parseLongNumber } from '@/lib/numbers/parse-number';
 import type { Actions } from './actions';
 import { type AppStore, isInputBlocked, type Message } from './state';
 
 export type ClipboardActions = {
-  offer: () => void;
-  withdraw: () => void;
+  openMenu: () => void;
+  closeMenu: () => void;
   copy: () => Promise<void>;
   paste: () => Promise<void>;
   pasteText: (text: string) => void;
@@ -24,34 +24,33 @@ export function createClipboardActions(
   clipboard: Device['clipboard'],
 ): ClipboardActions {
   const isBlocked = (): boolean => isInputBlocked(getState());
-  const say = (message: Message): void => setState({ message, clipboardOffered: false });
-  const refuse = (problem: NumberProblem): void =>
-    say(problem === 'empty' ? { code: 'pasteEmpty' } : { code: 'pasteRefused', problem });
+  const say = (message: Message): void => setState({ message, clipboardMenuOpen: false });
+  const refuse = (error: NumberError): void =>
+    say(error === 'empty' ? { code: 'pasteEmpty' } : { code: 'pasteRefused', error });
 
   function pasteAmount(amount: Amount): void {
     const rounded = amount.toSignificantDigits(ENTRY_DIGITS);
     if (!isInRange(rounded)) return refuse('outOfRange');
-    actions.send(valueCommand(rounded, 'given'));
-    const wasRefused = getState().message !== null;
-    if (!wasRefused && !rounded.equals(amount)) say({ code: 'pasteRounded' });
+    const isEntered = actions.send(valueCommand(rounded, 'given'));
+    if (isEntered && !rounded.equals(amount)) say({ code: 'pasteRounded' });
   }
 
   function pasteText(text: string): void {
     if (isBlocked()) return;
-    const reading = readLongNumber(text, getState().settings.language);
-    if (!reading.ok) return refuse(reading.problem);
+    const reading = parseLongNumber(text, getState().settings.language);
+    if (!reading.ok) return refuse(reading.error);
     const { amount, asThousands } = reading;
-    if (asThousands) actions.openOverlay({ kind: 'pasteQuestion', asDecimal: amount, asThousands });
+    if (asThousands) actions.openOverlay({ kind: 'pasteDialog', asDecimal: amount, asThousands });
     else pasteAmount(amount);
   }
 
   return {
-    offer: () => setState({ clipboardOffered: !isBlocked(), message: null }),
-    withdraw: () => setState({ clipboardOffered: false }),
+    openMenu: () => setState({ clipboardMenuOpen: !isBlocked(), message: null }),
+    closeMenu: () => setState({ clipboardMenuOpen: false }),
     async copy() {
       if (isBlocked()) return;
       const { calculation, settings } = getState();
-      const text = portable(shownNumeral(calculation), settings.language);
+      const text = toPlainNumber(resultText(calculation), settings.language);
       const copied = await clipboard.write(text).catch(() => false);
       say({ code: copied ? 'copied' : 'copyFailed' });
     },

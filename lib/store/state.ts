@@ -1,17 +1,17 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Amount } from '@/lib/engine/arithmetic';
 import { type Calculation, CLEARED } from '@/lib/engine/calculation';
-import { FIRST_PLACEMENTS, type Placement } from '@/lib/keypad/placements';
-import { FIRST_PROG_KEYS, type ProgKey } from '@/lib/keypad/prog-keys';
-import type { NumberProblem } from '@/lib/numbers/read-number';
+import { DEFAULT_PLACEMENTS, type Placement } from '@/lib/keypad/placements';
+import { DEFAULT_PROG_KEYS, type ProgKey } from '@/lib/keypad/prog-keys';
+import type { NumberError } from '@/lib/numbers/parse-number';
 import type { RecentResult } from '@/lib/recent-results';
-import { firstSettings, type Settings } from '@/lib/settings';
+import { initialSettings, type Settings } from '@/lib/settings';
 
 /** A sheet or dialog over the calculator. */
 export type Overlay =
   | { kind: 'keyEditor'; progKey: ProgKey }
   | { kind: 'recentResults' }
-  | { kind: 'pasteQuestion'; asDecimal: Amount; asThousands: Amount };
+  | { kind: 'pasteDialog'; asDecimal: Amount; asThousands: Amount };
 
 /** A short message over the display. */
 export type Message =
@@ -19,7 +19,7 @@ export type Message =
       code:
         'calculationFull' | 'copied' | 'copyFailed' | 'pasteFailed' | 'pasteEmpty' | 'pasteRounded';
     }
-  | { code: 'pasteRefused'; problem: NumberProblem };
+  | { code: 'pasteRefused'; error: NumberError };
 
 export type AppState = {
   calculation: Calculation;
@@ -32,7 +32,7 @@ export type AppState = {
   /** The line that the last = added, which a correction of that calculation replaces. */
   correctableLine: RecentResult | null;
   overlay: Overlay | null;
-  clipboardOffered: boolean;
+  clipboardMenuOpen: boolean;
   message: Message | null;
   storageNotice: boolean;
 };
@@ -44,17 +44,17 @@ export function isInputBlocked({ calculation }: AppState): boolean {
   return calculation.phase === 'failed';
 }
 
-export function firstState(deviceLanguage: string | null): AppState {
+export function initialState(deviceLanguage: string | null): AppState {
   return {
     calculation: CLEARED,
     undoable: null,
-    progKeys: FIRST_PROG_KEYS,
-    basePlacements: FIRST_PLACEMENTS,
-    settings: firstSettings(deviceLanguage),
+    progKeys: DEFAULT_PROG_KEYS,
+    basePlacements: DEFAULT_PLACEMENTS,
+    settings: initialSettings(deviceLanguage),
     recentResults: [],
     correctableLine: null,
     overlay: null,
-    clipboardOffered: false,
+    clipboardMenuOpen: false,
     message: null,
     storageNotice: false,
   };

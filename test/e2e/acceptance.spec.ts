@@ -2,9 +2,9 @@ import { expect, test } from './fixtures';
 
 test.beforeEach(({ phone }) => phone.open());
 
-async function program(phone, slot, ...choices) {
+async function program(phone, slot, ...options) {
   await phone.hold(`prog-${slot}`);
-  await phone.tap(...choices, 'editor-save');
+  await phone.tap(...options, 'editor-save');
 }
 
 test('1. a Number key applies VAT, and is still there after a restart', async ({ phone }) => {

@@ -58,13 +58,13 @@ test('a paste is the right operand of a pending operator', async () => {
 });
 
 test.each([
-  ['words', 'hello', { code: 'pasteRefused', problem: 'notANumber' }],
+  ['words', 'hello', { code: 'pasteRefused', error: 'notANumber' }],
   ['nothing', '', { code: 'pasteEmpty' }],
-  ['a megabyte', '1'.repeat(2 ** 20), { code: 'pasteRefused', problem: 'tooLong' }],
+  ['a megabyte', '1'.repeat(2 ** 20), { code: 'pasteRefused', error: 'tooLong' }],
   [
     'what rounds out of range',
     '9.9999999999999999e99',
-    { code: 'pasteRefused', problem: 'outOfRange' },
+    { code: 'pasteRefused', error: 'outOfRange' },
   ],
 ])('pasting %s gives a message and changes nothing', async (_what, text, message) => {
   const app = await start();
@@ -84,7 +84,7 @@ test('a long number is rounded to 15 digits, and says so', async () => {
 test('a mark that could be thousands asks first', async () => {
   const app = await start();
   expect(await paste(app, '1,234')).toBe('0');
-  expect(app.state().overlay.kind).toBe('pasteQuestion');
+  expect(app.state().overlay.kind).toBe('pasteDialog');
 });
 
 test('an error blocks paste, and the clipboard is not even read', async () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { SHAPE_DRAWINGS, SHAPE_IDS } from '@/constants/shape-drawings';
-import { numeral } from '@/lib/engine/numerals';
-import { fieldNote, fieldProblem } from '@/lib/geometry/field-wording';
+import { formatAmount } from '@/lib/engine/format';
+import { fieldError, fieldHelperText } from '@/lib/geometry/field-text';
 import { quantityOf, SHAPES } from '@/lib/geometry/shapes';
 import { solveForm } from '@/lib/geometry/solve-form';
 import { createTranslate } from '@/lib/translate';
@@ -15,13 +15,11 @@ function solve(shapeId, quantityId, filled) {
 }
 
 const messages = ({ fields }) =>
-  fields
-    .filter(({ problem }) => problem)
-    .map((field) => `${field.letter}: ${fieldProblem(field, t)}`);
+  fields.filter(({ error }) => error).map((field) => `${field.letter}: ${fieldError(field, t)}`);
 
 test.each(readCases('shapes'))('%s %s with %s is %s', (shapeId, quantityId, filled, expected) => {
   const form = solve(shapeId, quantityId, filled);
-  expect(form.result ? plain(numeral(form.result)) : 'refused').toBe(expected);
+  expect(form.result ? plain(formatAmount(form.result)) : 'refused').toBe(expected);
   expect(messages(form)).toHaveLength(expected === 'refused' ? 1 : 0);
 });
 
@@ -46,7 +44,7 @@ test.each([
   ['triangle', 'area', 'a=1e9 b=1e-90 c=1e9', '5e-82'],
   ['triangle', 'hypotenuse', 'a=3 b=4 c=100 h=x', '5'],
 ])('%s %s with %s is %s', (shapeId, quantityId, filled, expected) => {
-  expect(plain(numeral(solve(shapeId, quantityId, filled).result))).toBe(expected);
+  expect(plain(formatAmount(solve(shapeId, quantityId, filled).result))).toBe(expected);
 });
 
 test('an empty needed field gives no result and no message', () => {
@@ -64,7 +62,7 @@ test('fields that the formula does not need are optional', () => {
 
 test('a radius shows its diameter, and says when a mark was taken as decimal', () => {
   const [radius] = solve('circle', 'area', 'r=1,250').fields;
-  expect(fieldNote(radius, 'en', t)).toBe('Read as the decimal 1.250\ndiameter 2.5');
+  expect(fieldHelperText(radius, 'en', t)).toBe('Read as the decimal 1.250\ndiameter 2.5');
 });
 
 test.each(SHAPE_IDS)('the drawing of the %s marks every dimension of its form', (shapeId) => {
@@ -104,7 +102,7 @@ test('scaling every length by k scales a length by k, an area by k² and a volum
             id,
             used.map(([letter, length]) => `${letter}=${length * scale}e-3`).join(' '),
           ).result;
-        expect(numeral(at(k), 30)).toBe(numeral(at(1).times(k ** (POWERS[id] ?? 1)), 30));
+        expect(formatAmount(at(k), 30)).toBe(formatAmount(at(1).times(k ** (POWERS[id] ?? 1)), 30));
       },
     ),
   );
@@ -116,7 +114,7 @@ test('Heron agrees with base and height on right triangles', () => {
     fc.property(whole, whole, (n, step) => {
       const m = n + step;
       const [a, b, c] = [m * m - n * n, 2 * m * n, m * m + n * n].map((length) => `${length}e-3`);
-      const area = (filled) => numeral(solve('triangle', 'area', filled).result, 30);
+      const area = (filled) => formatAmount(solve('triangle', 'area', filled).result, 30);
       expect(area(`a=${a} b=${b} c=${c}`)).toBe(area(`b=${b} h=${a}`));
     }),
   );

@@ -1,5 +1,5 @@
-import { numeral } from '@/lib/engine/numerals';
-import { hasSubtotal, shownNumeral, subtotalOf } from '@/lib/engine/readout';
+import { formatAmount } from '@/lib/engine/format';
+import { hasSubtotal, resultText, subtotalOf } from '@/lib/engine/readout';
 import { calculate, expressionLine, readCases, start } from './support';
 
 test.each(readCases('keys'))('%s shows %s: %s', async (script, expected, _rule) => {
@@ -74,17 +74,17 @@ test.each([
 ])('the subtotal of %s is %s', (script, expected) => {
   const calculation = calculate(script);
   const subtotal = hasSubtotal(calculation) ? subtotalOf(calculation) : null;
-  expect(subtotal && numeral(subtotal)).toBe(expected);
+  expect(subtotal && formatAmount(subtotal)).toBe(expected);
 });
 
 test('only whole digits are grouped', () => {
-  expect(shownNumeral(calculate('- 1234567.12345'))).toBe('−1\u00a0234\u00a0567.12345');
+  expect(resultText(calculate('- 1234567.12345'))).toBe('−1\u00a0234\u00a0567.12345');
 });
 
 test('a sum overflows only once its last term is complete', () => {
   const huge = '1000000000000 SQR SQR SQR * 9000';
   expect(calculate(`${huge} + ${huge} * 0.1 =`).phase).toBe('finished');
-  expect(calculate(`${huge} + ${huge} +`).fault).toBe('overflow');
+  expect(calculate(`${huge} + ${huge} +`).error).toBe('overflow');
 });
 
 test('operand 1,001 is refused with a message, and the thousand are kept', async () => {

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { BASE_KEY_IDS } from '@/lib/keypad/base-keys';
 import { cellAt, gridExtent, positionAt } from '@/lib/keypad/grid';
-import { FIRST_PLACEMENTS, swapInto } from '@/lib/keypad/placements';
-import { layOutCalculator } from '@/lib/layout/calculator-layout';
-import { layOutDisplay } from '@/lib/layout/display-layout';
+import { DEFAULT_PLACEMENTS, swapInto } from '@/lib/keypad/placements';
+import { getCalculatorLayout } from '@/lib/layout/calculator-layout';
+import { getDisplayLayout } from '@/lib/layout/display-layout';
 import { DISPLAY_SIZES } from '@/lib/settings';
 
 const POSITIONS = [...Array(20).keys()].filter((position) => position !== 17);
@@ -13,10 +13,10 @@ const anyScreen = fc.record({
 });
 
 test('the default layout reads row by row', () => {
-  expect(FIRST_PLACEMENTS.map(({ keyId }) => keyId).join(' ')).toBe(
+  expect(DEFAULT_PLACEMENTS.map(({ keyId }) => keyId).join(' ')).toBe(
     'clear back sign div d7 d8 d9 mul d4 d5 d6 sub d1 d2 d3 add d0 dot eq',
   );
-  expect(FIRST_PLACEMENTS.map(({ position }) => position)).toEqual(POSITIONS);
+  expect(DEFAULT_PLACEMENTS.map(({ position }) => position)).toEqual(POSITIONS);
 });
 
 test('after any swaps all nineteen keys are there once', () => {
@@ -25,7 +25,7 @@ test('after any swaps all nineteen keys are there once', () => {
     fc.property(fc.array(swap, { maxLength: 40 }), (swaps) => {
       const placements = swaps.reduce(
         (current, move) => swapInto(current, ...move),
-        FIRST_PLACEMENTS,
+        DEFAULT_PLACEMENTS,
       );
       expect(placements.map(({ keyId }) => keyId)).toEqual(BASE_KEY_IDS);
       expect(placements.map(({ position }) => position).sort((a, b) => a - b)).toEqual(POSITIONS);
@@ -36,7 +36,7 @@ test('after any swaps all nineteen keys are there once', () => {
 test.each([false, true])(
   'both ends of each cell lead back to its position (mirrored: %s)',
   (mirrored) => {
-    const grid = layOutCalculator({ width: 390, height: 844 }, mirrored).baseGrid;
+    const grid = getCalculatorLayout({ width: 390, height: 844 }, mirrored).baseGrid;
     for (const position of POSITIONS) {
       const { left, top, width, height } = cellAt(position, grid);
       expect(positionAt({ x: left + 1, y: top + 1 }, grid)).toBe(position);
@@ -50,7 +50,7 @@ test.each([false, true])(
 test('on any screen keys are 40 high or more, and all fits unless it scrolls', () => {
   fc.assert(
     fc.property(anyScreen, (screen) => {
-      const { display, progGrid, baseGrid, twoPanes, scrolls } = layOutCalculator(screen, false);
+      const { display, progGrid, baseGrid, twoPanes, scrolls } = getCalculatorLayout(screen, false);
       const { gap } = baseGrid;
       const stack =
         display.height +
@@ -68,9 +68,9 @@ test('on any screen keys are 40 high or more, and all fits unless it scrolls', (
 test('on any screen the three display sizes differ visibly', () => {
   fc.assert(
     fc.property(anyScreen, (screen) => {
-      const { display } = layOutCalculator(screen, false);
+      const { display } = getCalculatorLayout(screen, false);
       const [large, medium, small] = DISPLAY_SIZES.map(
-        (size) => layOutDisplay(display, size).resultSize,
+        (size) => getDisplayLayout(display, size).resultSize,
       );
       expect(Math.min(large / medium, medium / small)).toBeGreaterThanOrEqual(1.18);
     }),

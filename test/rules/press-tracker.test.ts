@@ -1,4 +1,4 @@
-import { createPressTracker, HOLD_MS } from '@/lib/keypad/press-tracker';
+import { createPressTracker, LONG_PRESS_MS } from '@/lib/keypad/press-tracker';
 
 let log, presses, one, two, holdable;
 
@@ -8,9 +8,9 @@ beforeEach(() => {
   const note = (what) => () => log.push(what);
   presses = createPressTracker({ keyDown: note('click'), keyHeld: note('buzz') });
   [one, two, holdable] = [
-    { onTap: note(1) },
-    { onTap: note(2) },
-    { onTap: note('tap'), onHold: note('hold') },
+    { onPress: note(1) },
+    { onPress: note(2) },
+    { onPress: note('tap'), onLongPress: note('hold') },
   ];
 });
 
@@ -43,10 +43,10 @@ test('a cancelled key does not act, and does not cancel another', () => {
 
 test('a hold never also taps, and a tap never also holds', () => {
   presses.down(holdable);
-  jest.advanceTimersByTime(HOLD_MS);
+  jest.advanceTimersByTime(LONG_PRESS_MS);
   presses.release(holdable);
   presses.down(holdable);
   presses.down(one);
-  jest.advanceTimersByTime(HOLD_MS);
+  jest.advanceTimersByTime(LONG_PRESS_MS);
   expect(log).toEqual(['click', 'buzz', 'hold', 'click', 'tap', 'click']);
 });

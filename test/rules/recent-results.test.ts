@@ -1,5 +1,5 @@
-import { localisePiece } from '@/lib/numbers/localise';
 import { recallCommand } from '@/lib/keypad/prog-keys';
+import { localizePiece } from '@/lib/numbers/localize';
 import { settle, start } from './support';
 
 test.each([
@@ -53,5 +53,5 @@ test('a line follows the language, but a label in it stays as written', async ()
   app.actions.saveProgKey({ slot: 1, type: 'number', value: '2', label: 'm.j.', colorIndex: 0 });
   app.press('1.5 * VAT =');
   const [{ expression }] = (await app.restart()).state().recentResults;
-  expect(expression.map((piece) => localisePiece(piece, 'sk')).join('')).toBe('1,5 × m.j.');
+  expect(expression.map((piece) => localizePiece(piece, 'sk')).join('')).toBe('1,5 × m.j.');
 });

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { FIRST_PLACEMENTS } from '@/lib/keypad/placements';
+import { DEFAULT_PLACEMENTS } from '@/lib/keypad/placements';
 import formatOne from '../fixtures/format-1.json';
 import { settle, startWithStored } from './support';
 
@@ -46,7 +46,7 @@ test.each([17, 1, 20, '4'])(
     expect(basePlacements).toEqual(
       formatOne.basePlacements.map((placement, index) => ({
         ...placement,
-        position: FIRST_PLACEMENTS[index].position,
+        position: DEFAULT_PLACEMENTS[index].position,
       })),
     );
   },
@@ -97,7 +97,7 @@ test('any stored bytes give a usable app, and one start repairs them', async () 
           progKeys,
           basePlacements,
         });
-        progKeys.forEach(({ slot }) => app.actions.tapProgKey(slot, () => {}));
+        progKeys.forEach(({ slot }) => app.actions.pressProgKey(slot));
         expect(app.press('C 6 * 7 =')).toBe('42');
       },
     ),

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { FIRST_PLACEMENTS, swapInto } from '@/lib/keypad/placements';
+import { DEFAULT_PLACEMENTS, swapInto } from '@/lib/keypad/placements';
 import formatOne from '../fixtures/format-1.json';
 import { createRecordingDevice } from '../stand-ins/recording-device';
 import { numberKey } from '../stored-data';
@@ -50,7 +50,7 @@ describe('after reads that throw', () => {
 
   test('a swap joins the stored layout without doubling a position', async () => {
     recover();
-    app.actions.savePlacements(swapInto(FIRST_PLACEMENTS, 'd7', 5));
+    app.actions.savePlacements(swapInto(DEFAULT_PLACEMENTS, 'd7', 5));
     const { basePlacements, storageNotice } = (await app.restart()).state();
     const positionOf = (keyId) =>
       basePlacements.find((placement) => placement.keyId === keyId).position;

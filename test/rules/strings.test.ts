@@ -1,6 +1,6 @@
 import { en } from '@/constants/strings/en';
 import { sk } from '@/constants/strings/sk';
-import { firstSettings } from '@/lib/settings';
+import { initialSettings } from '@/lib/settings';
 
 const placeholders = (strings) =>
   Object.fromEntries(
@@ -22,5 +22,5 @@ test.each([
   ['cs', 'en'],
   [null, 'en'],
 ])('a device in %s starts the app in %s', (deviceLanguage, expected) => {
-  expect(firstSettings(deviceLanguage).language).toBe(expected);
+  expect(initialSettings(deviceLanguage).language).toBe(expected);
 });

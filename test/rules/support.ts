@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { advance } from '@/lib/engine/advance';
 import { CLEARED } from '@/lib/engine/calculation';
 import { writeExpression, writeLinks } from '@/lib/engine/expression';
-import { shownNumeral } from '@/lib/engine/readout';
+import { resultText } from '@/lib/engine/readout';
 import { BASE_KEY_COMMANDS } from '@/lib/keypad/base-keys';
 import { operationCommand } from '@/lib/keypad/prog-keys';
-import { localisePiece } from '@/lib/numbers/localise';
+import { localizePiece } from '@/lib/numbers/localize';
 import { startApp } from '@/lib/store/start-app';
 import { createTranslate } from '@/lib/translate';
 import { keyTestIds } from '../key-script';
@@ -38,14 +38,14 @@ export function calculate(script) {
 
 export function resultLine(calculation) {
   return calculation.phase === 'failed'
-    ? english(`fault.${calculation.fault}`)
-    : plain(shownNumeral(calculation));
+    ? english(`error.${calculation.error}`)
+    : plain(resultText(calculation));
 }
 
 export function expressionLine(calculation) {
   const { brackets, settled, tail } = writeExpression(calculation);
   const pieces = ['('.repeat(brackets), ...(settled ? writeLinks(settled, 0) : []), ...tail];
-  return pieces.map((piece) => localisePiece(piece, 'en')).join('');
+  return pieces.map((piece) => localizePiece(piece, 'en')).join('');
 }
 
 /** The whole app without its screens. By default key 1 is MEM and key 2 is VAT, 1.19. */
@@ -63,7 +63,7 @@ export async function start(
     result: () => resultLine(state().calculation),
     press(script) {
       for (const word of script.split(' ')) {
-        if (word in SLOTS) app.actions.tapProgKey(SLOTS[word], () => {});
+        if (word in SLOTS) app.actions.pressProgKey(SLOTS[word]);
         else commandsFor(word).forEach(app.actions.send);
       }
       return resultLine(state().calculation);

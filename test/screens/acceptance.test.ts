@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { cellOf, drag, fill, flip, get, hold, openApp, press, restartApp, tap } from './driver';
 
-async function program(slot, ...choices) {
+async function program(slot, ...options) {
   await hold(`prog-${slot}`);
-  await tap(...choices, 'editor-save');
+  await tap(...options, 'editor-save');
 }
 
 test('1. a Number key applies VAT, and is still there after a restart', async () => {

@@ -3,9 +3,13 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AppProvider } from '@/context/AppProvider';
-import { HOLD_MS } from '@/lib/keypad/press-tracker';
+import { LONG_PRESS_MS } from '@/lib/keypad/press-tracker';
 import { keyTestIds } from '../key-script';
 import { createRecordingDevice } from '../stand-ins/recording-device';
+
+// Reanimated's own mock gives back the bare number here, without `get` and `set`.
+const reanimated = jest.requireMock('react-native-reanimated');
+reanimated.makeMutable = reanimated.useSharedValue;
 
 export const get = (testId) => screen.getByTestId(testId, { includeHiddenElements: true });
 export const find = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
@@ -45,7 +49,7 @@ export function fingerUp(testId) {
   gestureEvent(testId, { oldState: State.ACTIVE, state: State.END });
 }
 
-export async function hold(testId, ms = HOLD_MS) {
+export async function hold(testId, ms = LONG_PRESS_MS) {
   fingerDown(testId);
   await wait(ms);
   fingerUp(testId);

@@ -1,8 +1,8 @@
 import { testRouter } from 'expo-router/testing-library';
-import { drag, gesture, get, openApp, tap } from './driver';
 import { State } from 'react-native-gesture-handler';
-import { FIRST_PLACEMENTS } from '@/lib/keypad/placements';
+import { DEFAULT_PLACEMENTS } from '@/lib/keypad/placements';
 import { storedSettings } from '../stored-data';
+import { drag, gesture, get, openApp, tap } from './driver';
 
 async function openEditor(settings = {}) {
   const device = await openApp({ stored: { settings: storedSettings(settings) } });
@@ -12,8 +12,8 @@ async function openEditor(settings = {}) {
 
 async function movedKeys({ storage }) {
   await tap('layout-done');
-  const moved = (storage.json('basePlacements') ?? FIRST_PLACEMENTS).filter(
-    ({ position }, index) => position !== FIRST_PLACEMENTS[index].position,
+  const moved = (storage.json('basePlacements') ?? DEFAULT_PLACEMENTS).filter(
+    ({ position }, index) => position !== DEFAULT_PLACEMENTS[index].position,
   );
   return Object.fromEntries(moved.map(({ keyId, position }) => [keyId, position]));
 }

@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+import { useApp } from '@/context/app';
+import { useTranslation } from '@/context/translation';
+import type { KeyGrid } from '@/lib/keypad/grid';
+import { progKeyName } from '@/lib/keypad/key-legends';
+import type { ProgKey } from '@/lib/keypad/prog-keys';
+import type { PressOutcome } from '@/lib/store/actions';
+
+export type ProgKeyProps = { progKey: ProgKey; grid: KeyGrid };
+
+type TouchKeyProps = {
+  position: number;
+  accessibilityLabel: string;
+  testID: string;
+  onPress: () => PressOutcome;
+  onLongPress: () => void;
+};
+
+/** What `TouchKey` needs for a programmable key of any type. */
+export function useProgKey(progKey: ProgKey): TouchKeyProps {
+  const { actions } = useApp();
+  const { t, language } = useTranslation();
+  const { slot } = progKey;
+  return {
+    position: slot,
+    accessibilityLabel: progKeyName(progKey, language, t),
+    testID: `prog-${slot}`,
+    onPress: useCallback(() => actions.pressProgKey(slot), [actions, slot]),
+    onLongPress: useCallback(() => actions.editProgKey(slot), [actions, slot]),
+  };
+}

@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useThemeColors, useThemeScheme } from '@/context/theme';
+import { DoubleTapShield } from './DoubleTapShield';
+import { PaperThemeProvider } from './PaperThemeProvider';
+import { RootView } from './RootView';
+
+/** What surrounds every screen: Paper's theme, the system bars and the window's own background. */
+export function AppShell({ children }: PropsWithChildren): ReactNode {
+  const scheme = useThemeScheme();
+  const { background } = useThemeColors();
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+
+  return (
+    <RootView>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <PaperThemeProvider>
+        <DoubleTapShield>{children}</DoubleTapShield>
+      </PaperThemeProvider>
+    </RootView>
+  );
+}

@@ -1,0 +1,45 @@
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { configureFonts, DefaultTheme, type MD3Theme, ThemeProvider } from 'react-native-paper';
+import { FONT_FAMILY, RADIUS, type Scheme, THEME_COLORS } from '@/constants/tokens';
+import { useThemeScheme } from '@/context/theme';
+
+function paperThemeFor(scheme: Scheme): MD3Theme {
+  const colors = THEME_COLORS[scheme];
+  return {
+    // Paper's Babel plugin has no path for `MD3DarkTheme`, and importing it loads all of Paper.
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    // Nothing fades or grows, so nothing is waited for and reduced motion has nothing to switch off.
+    animation: { scale: 0 },
+    // Segmented buttons take five times this.
+    roundness: RADIUS.control / 5,
+    fonts: configureFonts({
+      config: { fontFamily: FONT_FAMILY.medium, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      secondaryContainer: colors.primaryContainer,
+      onSecondaryContainer: colors.primary,
+      background: colors.background,
+      surface: colors.surface,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      outline: colors.outline,
+      error: colors.danger,
+      backdrop: colors.backdrop,
+      // The snackbar lies on the dark display, so it is light in both schemes.
+      inverseSurface: THEME_COLORS.light.surface,
+      inverseOnSurface: THEME_COLORS.light.text,
+      inversePrimary: THEME_COLORS.light.primary,
+    },
+  };
+}
+
+/** Gives Paper's controls the app's colours and type. */
+export function PaperThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const scheme = useThemeScheme();
+  const theme = useMemo(() => paperThemeFor(scheme), [scheme]);
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+}

@@ -1,0 +1,24 @@
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMeasuredSize } from './use-measured-size';
+
+type KeyboardSafeArea = {
+  height: number;
+  /** The safe area's insets. There is none at the bottom while the keyboard covers the home bar. */
+  insets: EdgeInsets;
+  /** For `KeyboardAvoidingContainer`. */
+  onLayout: (event: LayoutChangeEvent) => void;
+};
+
+export function useKeyboardSafeArea(): KeyboardSafeArea {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [measured, onLayout] = useMeasuredSize();
+  const { height } = measured ?? window;
+  const keyboardHeight = Math.max(0, window.height - height);
+  return {
+    height,
+    insets: { ...insets, bottom: Math.max(0, insets.bottom - keyboardHeight) },
+    onLayout,
+  };
+}

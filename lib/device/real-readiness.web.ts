@@ -1,0 +1,11 @@
+import type { AudioPlayer } from 'expo-audio';
+
+/** Until the first tap has ended, a browser answers sound and vibration with a console error. */
+export function isFeedbackAllowed(): boolean {
+  return navigator.userActivation.hasBeenActive;
+}
+
+/** The web player's failure to play is an unhandled rejection, which cannot be caught. */
+export function canPlay(player: AudioPlayer): boolean {
+  return player.isLoaded;
+}
