@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
@@ -8,7 +9,7 @@ import { RootView } from './RootView';
 
 /** What surrounds every screen: Paper's theme, the system bars and the window's own background. */
 export function AppShell({ children }: PropsWithChildren): ReactNode {
-  const scheme = useThemeScheme();
+  const iconStyle = useThemeScheme() === 'dark' ? 'light' : 'dark';
   const { background } = useThemeColors();
   useEffect(() => {
     void setBackgroundColorAsync(background);
@@ -16,7 +17,8 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
 
   return (
     <RootView>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={iconStyle} />
+      <NavigationBar style={iconStyle} />
       <PaperThemeProvider>
         <DoubleTapShield>{children}</DoubleTapShield>
       </PaperThemeProvider>

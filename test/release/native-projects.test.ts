@@ -64,3 +64,9 @@ test('both phones are told the version and the two languages', () => {
   expect(generated('android/app/src/main/res/xml/locales_config.xml')).toMatch(/"en"[^]*"sk"/);
   expect(generated('ios/Oktavo/Info.plist')).toMatch(/CFBundleLocalizations[^]*>en<[^]*>sk</);
 });
+
+test('iOS has the scene manifest that it needs to launch', () => {
+  expect(generated('ios/Oktavo/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName/,
+  );
+});
