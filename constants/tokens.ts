@@ -2,6 +2,7 @@
 const light = {
   background: '#F0F4F8',
   surface: '#FFFFFF',
+  surfaceVariant: '#F0F4F8',
   card: '#FFFFFF',
   divider: '#0000001A',
   outline: '#00000047',
@@ -12,6 +13,8 @@ const light = {
   primaryContainer: '#E0E4FC',
   danger: '#B91C1C',
   dangerContainer: '#FDE8E8',
+  warning: '#654109',
+  warningContainer: '#FEF3C7',
   disabled: '#E2E8F0',
   highlight: '#4F46E514',
   switchTrack: '#8591A3',
@@ -25,6 +28,7 @@ export type ThemeColors = typeof light;
 const dark: ThemeColors = {
   background: '#0B1120',
   surface: '#131D35',
+  surfaceVariant: '#1A2540',
   card: '#1A2540',
   divider: '#FFFFFF1A',
   outline: '#FFFFFF47',
@@ -35,6 +39,8 @@ const dark: ThemeColors = {
   primaryContainer: '#252B5C',
   danger: '#FCA5A5',
   dangerContainer: '#3A1620',
+  warning: '#FDE68A',
+  warningContainer: '#3A2E0B',
   disabled: '#222A3C',
   highlight: '#A5B4FC0F',
   switchTrack: '#64748B',
@@ -56,8 +62,6 @@ export const DISPLAY_COLORS = {
   textSecondary: '#C7D2FE',
   errorText: '#FECACA',
   tile: '#FFFFFF1F',
-  /** Opaque, because on a short display a pill lies over the expression line. */
-  chip: '#45438F',
 };
 
 export const FONT_FAMILY = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700Bold' };

@@ -1,8 +1,5 @@
 import { createContext, use } from 'react';
-import type { Language } from '@/lib/settings';
-import type { Translate } from '@/lib/translate';
-
-type Translation = { language: Language; t: Translate };
+import type { Translation } from '@/lib/translate';
 
 export const TranslationContext = createContext<Translation | null>(null);
 

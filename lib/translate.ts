@@ -9,13 +9,21 @@ type StringPath = {
 
 export type Translate = (path: StringPath, values?: Record<string, string | number>) => string;
 
+export type Translation = { language: Language; t: Translate };
+
 const TRANSLATIONS = { en, sk };
 
 export function decimalSeparator(language: Language): string {
   return TRANSLATIONS[language].number.decimalSeparator;
 }
 
+function slovakPluralForm(count: number): string {
+  if (count === 1) return 'one';
+  return count >= 2 && count <= 4 ? 'few' : 'other';
+}
+
 export function createTranslate(language: Language): Translate {
   const i18n = new I18n({ [language]: TRANSLATIONS[language] }, { locale: language });
+  i18n.pluralization.register('sk', (_i18n, count) => [slovakPluralForm(count)]);
   return (path, values) => i18n.t(path, values);
 }

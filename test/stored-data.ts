@@ -55,3 +55,12 @@ export function tilersKeys(language = 'en') {
     functionKey('square', 7),
   );
 }
+
+/** An unfinished sum of different prices, one to a line. */
+export function storedSum(lines) {
+  const steps = Array.from({ length: lines }, (_, line) => [
+    line > 0 ? 'add' : null,
+    `${line % 97}.${line % 9}5`,
+  ]);
+  return { phase: 'draft', steps, pending: null };
+}

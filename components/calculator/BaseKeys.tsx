@@ -20,11 +20,14 @@ const BaseKey = memo(function BaseKey({
   const { t } = useTranslation();
   const { keyId, position } = placement;
   const onPress = useCallback(() => actions.send(BASE_KEY_COMMANDS[keyId]), [actions, keyId]);
+  const deleteNumber = useCallback(() => actions.send({ type: 'deleteNumber' }), [actions]);
   return (
     <TouchKey
       position={position}
       grid={grid}
       onPress={onPress}
+      onLongPress={keyId === 'back' ? deleteNumber : undefined}
+      longPressLabel={t('key.deleteNumber')}
       accessibilityLabel={baseKeyName(keyId, t)}
       testID={`key-${keyId}`}
     >

@@ -2,40 +2,34 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyEditor } from '@/components/key-editor/KeyEditor';
-import { RecentSheet } from '@/components/recent/RecentSheet';
+
 import { MainContent } from '@/components/ui/MainContent';
 import { useApp, useAppState } from '@/context/app';
+import { CalculatorOverlay } from './CalculatorOverlay';
 import { CalculatorPanes } from './CalculatorPanes';
-import { PasteDialog } from './PasteDialog';
 import { useHardwareKeyboard } from './use-hardware-keyboard';
-
-/** The sound is loaded once the start is over, so that the keypad does not wait for it. */
-const PRELOAD_DELAY_MS = 500;
+import { useKeySound } from './use-key-sound';
 
 /** The home screen, with whichever sheet or dialog is open over it. */
 export function Calculator(): ReactNode {
-  const { feedback } = useApp();
+  const { presses } = useApp();
   const insets = useSafeAreaInsets();
   const overlay = useAppState((state) => state.overlay);
-  useHardwareKeyboard(useIsFocused() && overlay === null);
+  const isFocused = useIsFocused();
+  const takesKeys = isFocused && overlay === null;
+  useHardwareKeyboard(takesKeys);
+  useKeySound();
   useEffect(() => {
-    const idle = setTimeout(feedback.prepare, PRELOAD_DELAY_MS);
-    return () => clearTimeout(idle);
-  }, [feedback]);
+    if (!takesKeys) presses.cancel();
+  }, [presses, takesKeys]);
 
   return (
     <>
       <MainContent covered={overlay !== null} style={[styles.safeArea, insets]}>
         <CalculatorPanes />
       </MainContent>
-      {overlay?.kind === 'keyEditor' && (
-        <KeyEditor key={overlay.progKey.slot} original={overlay.progKey} />
-      )}
-      {overlay?.kind === 'recentResults' && <RecentSheet />}
-      {overlay?.kind === 'pasteDialog' && (
-        <PasteDialog decimal={overlay.asDecimal} thousands={overlay.asThousands} />
-      )}
+      {/* Under a shape's form, the tape's sheet would take the Back that is meant for the form. */}
+      {isFocused && overlay && <CalculatorOverlay overlay={overlay} />}
     </>
   );
 }

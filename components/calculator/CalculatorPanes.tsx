@@ -1,10 +1,10 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Display } from '@/components/display/Display';
 import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
 import { ShapeRow } from '@/components/shapes/ShapeRow';
 import { gridExtent } from '@/lib/keypad/grid';
 import { BaseKeys } from './BaseKeys';
-import { Display } from './Display';
 import { MirrorTurnProvider } from './MirrorTurn';
 import { ProgKeys } from './ProgKeys';
 

@@ -25,14 +25,11 @@ export function KeyCell({ target, testID, ...view }: KeyCellProps): ReactNode {
         .runOnJS(true)
         .withTestId(testID)
         .maxDuration(MAX_PRESS_MS)
-        .onBegin(() => presses.down(target))
-        .onTouchesDown(({ numberOfTouches, changedTouches }) => {
-          // A second thumb on the same key, as in 100, joins the gesture instead of beginning one.
-          if (numberOfTouches > changedTouches.length) presses.down(target);
-        })
-        .onFinalize((_event, wasLifted) =>
-          wasLifted ? presses.release(target) : presses.cancel(target),
-        ),
+        // The gesture's own outcome is no guide: a second thumb on the key, as in 100, joins it on
+        // Android and makes it fail on iOS. Its touch events are the same on both.
+        .onTouchesDown(({ changedTouches }) => changedTouches.forEach(() => presses.down(target)))
+        .onTouchesUp(() => presses.release(target))
+        .onFinalize(() => presses.cancel(target)),
     [presses, target, testID],
   );
   return (

@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,21 +7,25 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
+import { useApp } from '@/context/app';
 import { TouchKey } from './TouchKey';
 import { type ProgKeyProps, useProgKey } from './use-prog-key';
 
 const SWINGS = [-6, 6, -4, 4, 0];
 const SWING_MS = 60;
 
-/** A MEM key. It shakes when it is pressed with nothing to recall. */
+/** A MEM key. With nothing to recall it shakes, or under reduced motion says so. */
 export const MemKey = memo(function MemKey({ progKey, grid }: ProgKeyProps): ReactNode {
-  const { onPress: recall, ...key } = useProgKey(progKey);
+  const { onPress: recall, ...key } = useProgKey({ progKey, grid });
+  const { actions } = useApp();
   const offset = useSharedValue(0);
   const shake = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const onPress = useCallback(() => {
+  const onPress = useCallback(async () => {
     if (recall() !== 'emptyMemory') return;
-    offset.set(withSequence(...SWINGS.map((to) => withTiming(to, { duration: SWING_MS }))));
-  }, [recall, offset]);
+    if (await AccessibilityInfo.isReduceMotionEnabled())
+      actions.setKeyHint({ code: 'emptyMemory' });
+    else offset.set(withSequence(...SWINGS.map((to) => withTiming(to, { duration: SWING_MS }))));
+  }, [recall, actions, offset]);
 
   return (
     <TouchKey {...key} grid={grid} onPress={onPress}>

@@ -8,7 +8,7 @@ import { type ProgKeyProps, useProgKey } from './use-prog-key';
 
 const ProgrammableKey = memo(function ProgrammableKey({ progKey, grid }: ProgKeyProps): ReactNode {
   return (
-    <TouchKey {...useProgKey(progKey)} grid={grid}>
+    <TouchKey {...useProgKey({ progKey, grid })} grid={grid}>
       {(cap) => <ProgKeyCap {...cap} progKey={progKey} />}
     </TouchKey>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { accessibilityProps } from '@/components/keypad/accessibility-props';
 import type { CapProps } from '@/components/keypad/KeyCap';
@@ -18,6 +18,8 @@ type Props = {
   /** The two handlers must be stable, because the press tracker knows a key by them. */
   onPress: () => void;
   onLongPress?: () => void;
+  /** What a screen reader calls the long press. */
+  longPressLabel: string;
   children: (cap: CapProps) => ReactNode;
 };
 
@@ -29,6 +31,7 @@ export function TouchKey({
   testID,
   onPress,
   onLongPress,
+  longPressLabel,
   children,
 }: Props): ReactNode {
   const { presses } = useApp();
@@ -38,10 +41,12 @@ export function TouchKey({
     (): PressTarget => ({ onPress, onLongPress, showPressed: pressedStyle.show }),
     [onPress, onLongPress, pressedStyle],
   );
+  // A key that moves or leaves the screen never hears its finger lift.
+  useEffect(() => () => presses.cancel(target), [presses, target, grid]);
   const cell = cellAt(position, grid);
   const accessibility = accessibilityProps(accessibilityLabel, {
     press: { label: t('key.press'), run: () => presses.activate(target) },
-    longPress: onLongPress && { label: t('key.edit'), run: () => presses.hold(target) },
+    longPress: onLongPress && { label: longPressLabel, run: () => presses.hold(target) },
   });
 
   return (

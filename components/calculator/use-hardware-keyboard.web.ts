@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useApp } from '@/context/app';
-import { hardwareCommand } from '@/lib/keypad/hardware-keys';
+import { hardwareCommand, hardwareHint } from '@/lib/keypad/hardware-keys';
 
 /** Lets a browser's keyboard drive the calculator while `enabled`. */
 export function useHardwareKeyboard(enabled: boolean): void {
@@ -18,7 +18,10 @@ export function useHardwareKeyboard(enabled: boolean): void {
     function onKeyDown(event: KeyboardEvent): void {
       const isShortcut =
         (event.ctrlKey || event.metaKey || event.altKey) && !event.getModifierState('AltGraph');
-      const command = isShortcut ? undefined : hardwareCommand(event.key);
+      if (isShortcut) return;
+      const command = hardwareCommand(event.key);
+      const code = command ? null : hardwareHint(event.key);
+      if (code) actions.setKeyHint({ code, sign: event.key });
       if (!command || (event.key === 'Enter' && isAimedAtButton && !event.repeat)) return;
       event.preventDefault();
       event.stopPropagation();

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useApp } from '@/context/app';
 import { useTranslation } from '@/context/translation';
-import type { KeyGrid } from '@/lib/keypad/grid';
-import { progKeyName } from '@/lib/keypad/key-legends';
+import { capSize, cellAt, type KeyGrid } from '@/lib/keypad/grid';
+import { progKeyLegend, progKeyName } from '@/lib/keypad/key-legends';
 import type { ProgKey } from '@/lib/keypad/prog-keys';
 import type { PressOutcome } from '@/lib/store/actions';
 
@@ -14,16 +14,19 @@ type TouchKeyProps = {
   testID: string;
   onPress: () => PressOutcome;
   onLongPress: () => void;
+  longPressLabel: string;
 };
 
 /** What `TouchKey` needs for a programmable key of any type. */
-export function useProgKey(progKey: ProgKey): TouchKeyProps {
+export function useProgKey({ progKey, grid }: ProgKeyProps): TouchKeyProps {
   const { actions } = useApp();
   const { t, language } = useTranslation();
   const { slot } = progKey;
+  const legend = progKeyLegend(progKey, language, capSize(cellAt(slot, grid), grid).width);
   return {
     position: slot,
-    accessibilityLabel: progKeyName(progKey, language, t),
+    accessibilityLabel: progKeyName(progKey, legend, t),
+    longPressLabel: t('key.edit'),
     testID: `prog-${slot}`,
     onPress: useCallback(() => actions.pressProgKey(slot), [actions, slot]),
     onLongPress: useCallback(() => actions.editProgKey(slot), [actions, slot]),

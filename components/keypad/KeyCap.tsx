@@ -6,7 +6,7 @@ import type { Size } from '@/lib/layout/calculator-layout';
 
 export type CapProps = ViewProps & { size: Size; ref?: Ref<View> };
 
-type Props = CapProps & { background: string; dashed?: boolean };
+type Props = CapProps & { background: string };
 
 /** The size at which an editor shows the key being changed. */
 export const PREVIEW_SIZE: Size = { width: 86, height: 52 };
@@ -16,10 +16,10 @@ export function capCorner({ height }: Size): number {
 }
 
 /** The body of a key. It fills its parent, whose measurements are given in `size`. */
-export function KeyCap({ background, dashed, size, ...props }: Props): ReactNode {
+export function KeyCap({ background, size, style, ...props }: Props): ReactNode {
   const styles = useStyles();
   const shape = { backgroundColor: background, borderRadius: capCorner(size) };
-  return <View {...props} style={[styles.cap, dashed && styles.dashed, shape]} />;
+  return <View {...props} style={[styles.cap, shape, style]} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -32,5 +32,4 @@ const useStyles = themedStyles((colors) => ({
     userSelect: 'none',
     cursor: 'pointer',
   },
-  dashed: { borderStyle: 'dashed', borderColor: colors.outline },
 }));

@@ -4,6 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { KeyBlock } from '@/components/keypad/KeyBlock';
 import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { goBackTo } from '@/components/ui/navigation';
 import { HEADER_HEIGHT, Screen } from '@/components/ui/Screen';
 import { useSafeAreaSize } from '@/components/ui/use-safe-area-size';
@@ -13,25 +14,38 @@ import { useTranslation } from '@/context/translation';
 import type { BaseKeyId } from '@/lib/keypad/base-keys';
 import { gridExtent } from '@/lib/keypad/grid';
 import { type Placement, recolor, swapInto } from '@/lib/keypad/placements';
-import { shrinkGrid } from '@/lib/layout/calculator-layout';
+import { getEditorGrids } from '@/lib/layout/calculator-layout';
+import { DimmedProgKeys } from './DimmedProgKeys';
 import { KeyColorSheet } from './KeyColorSheet';
 import { LayoutHints } from './LayoutHints';
 import { MovableKey } from './MovableKey';
+import { useBackGuard } from './use-back-guard';
 
-const HINTS_HEIGHT = 156;
+const HINTS_HEIGHT = 138;
+
+const leave = (): void => goBackTo('/settings');
 
 /** Works on a draft of the placements. Nothing is stored before Done. */
 export function LayoutEditor(): ReactNode {
   const { actions, store } = useApp();
   const { t } = useTranslation();
-  const { baseGrid, twoPanes } = useCalculatorLayout();
-  const gridHeight =
-    useSafeAreaSize().height - HEADER_HEIGHT - SPACE.lg - (twoPanes ? 0 : HINTS_HEIGHT);
-  const grid = useMemo(() => shrinkGrid(baseGrid, gridHeight), [baseGrid, gridHeight]);
+  const layout = useCalculatorLayout();
+  const { twoPanes } = layout;
+  const height = useSafeAreaSize().height - HEADER_HEIGHT - 2 * SPACE.sm;
+  const { progGrid, baseGrid: grid } = useMemo(
+    () => getEditorGrids(layout, height, HINTS_HEIGHT),
+    [layout, height],
+  );
   const dropTarget = useSharedValue<number | null>(null);
-  const [draft, setDraft] = useState(() => store.getState().basePlacements);
+  const [original] = useState(() => store.getState().basePlacements);
+  const [draft, setDraft] = useState(original);
   const [coloring, setColoring] = useState<Placement | null>(null);
   const [swapping, setSwapping] = useState<BaseKeyId | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // An edge swipe is easy to make while dragging a key.
+  useBackGuard(JSON.stringify(draft) !== JSON.stringify(original), () =>
+    setIsConfirmingDiscard(true),
+  );
 
   const swap = useCallback((keyId: BaseKeyId, position: number) => {
     setDraft((placements) => swapInto(placements, keyId, position));
@@ -43,9 +57,18 @@ export function LayoutEditor(): ReactNode {
   );
 
   function finish(): void {
-    actions.savePlacements(draft);
-    goBackTo('/settings');
+    actions.savePlacements(original, draft);
+    leave();
   }
+
+  const discardDialog = isConfirmingDiscard && (
+    <ConfirmDialog
+      title={t('layout.discardTitle')}
+      message={t('layout.discardMessage')}
+      buttons={[{ label: t('layout.discard'), testID: 'confirm', onPress: leave }]}
+      onDismiss={() => setIsConfirmingDiscard(false)}
+    />
+  );
 
   const colorSheet = coloring && (
     <KeyColorSheet
@@ -66,25 +89,24 @@ export function LayoutEditor(): ReactNode {
     <Screen
       title={t('settings.rearrange')}
       headerLeft={
-        <Button
-          variant="plain"
-          label={t('common.cancel')}
-          testID="layout-cancel"
-          onPress={() => goBackTo('/settings')}
-        />
+        <Button variant="plain" label={t('common.cancel')} testID="layout-cancel" onPress={leave} />
       }
       headerRight={
-        <Button variant="filled" label={t('layout.done')} testID="layout-done" onPress={finish} />
+        <Button variant="filled" label={t('common.done')} testID="layout-done" onPress={finish} />
       }
-      overlay={colorSheet}
+      overlay={discardDialog || colorSheet}
       maxWidth={twoPanes ? 2 * gridExtent(grid).width : undefined}
     >
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, twoPanes && styles.sideBySide]}
+        contentContainerStyle={[
+          styles.content,
+          twoPanes && (grid.mirrored ? styles.swappedPanes : styles.panes),
+        ]}
       >
-        <View style={[styles.hints, twoPanes && styles.hintsPane]}>
-          <LayoutHints swapping={swapping} />
+        <View style={twoPanes ? styles.pane : styles.top}>
+          <LayoutHints swapping={swapping} onStopSwapping={() => setSwapping(null)} />
+          <DimmedProgKeys grid={progGrid} />
         </View>
         <KeyBlock grid={grid}>
           {draft.map((placement) => (
@@ -105,13 +127,9 @@ export function LayoutEditor(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    paddingBottom: SPACE.sm,
-    overflow: 'hidden',
-  },
-  sideBySide: { flexDirection: 'row', paddingTop: SPACE.sm },
-  hints: { padding: SPACE.lg, paddingBottom: SPACE.sm },
-  hintsPane: { flex: 1, paddingTop: SPACE.xs },
+  content: { flexGrow: 1, paddingVertical: SPACE.sm, overflow: 'hidden' },
+  panes: { flexDirection: 'row' },
+  swappedPanes: { flexDirection: 'row-reverse' },
+  top: { flexGrow: 1 },
+  pane: { flex: 1 },
 });

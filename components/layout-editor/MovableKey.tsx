@@ -37,14 +37,15 @@ export const MovableKey = memo(function MovableKey({
   const { feedback } = useApp();
   const { t } = useTranslation();
   const { keyId, position } = placement;
+  const onActivate = (): void => onPress(placement);
   const { drag, positionStyle, highlight } = useKeyDrag({
     position,
     grid,
     dropTarget,
     onLift: feedback.keyHeld,
     onDrop: (target) => onDrop(keyId, target),
+    onPress: onActivate,
   });
-  const onActivate = (): void => onPress(placement);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ pointerType }, wasTapped) => {
@@ -73,7 +74,16 @@ export const MovableKey = memo(function MovableKey({
             size={size}
           />
           <Animated.View testID={`glow-${keyId}`} style={[styles.ring, outline, highlight]} />
-          {marked && <View style={[styles.ring, outline]} />}
+          {marked && (
+            <View
+              testID="swap-ring"
+              style={[
+                styles.ring,
+                styles.marked,
+                { borderRadius: outline.borderRadius + outline.margin },
+              ]}
+            />
+          )}
         </Animated.View>
       </GestureDetector>
     </>
@@ -97,4 +107,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.highlight,
     pointerEvents: 'none',
   },
+  // It stands off the key and is not the accent, which is the colour of = itself.
+  marked: { borderColor: colors.text },
 }));

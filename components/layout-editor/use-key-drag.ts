@@ -18,19 +18,30 @@ type Options = {
   dropTarget: SharedValue<number | null>;
   onLift: () => void;
   onDrop: (position: number) => void;
+  /** For a key that was lifted and never moved. */
+  onPress: () => void;
 };
 type AnimatedStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 type KeyDrag = { drag: PanGesture; positionStyle: AnimatedStyle; highlight: AnimatedStyle };
 
 const LIFT_AFTER_MS = 300;
+const MOVE_THRESHOLD = 10;
 const TIMING = { duration: 180 };
 
-export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Options): KeyDrag {
+export function useKeyDrag({
+  position,
+  grid,
+  dropTarget,
+  onLift,
+  onDrop,
+  onPress,
+}: Options): KeyDrag {
   const { left, top, width, height } = cellAt(position, grid);
   const x = useSharedValue(left);
   const y = useSharedValue(top);
   const span = useSharedValue(width);
   const lift = useSharedValue(0);
+  const hasMoved = useSharedValue(false);
   const grip = useSharedValue({ x: 0, y: 0 });
 
   useEffect(() => {
@@ -53,16 +64,19 @@ export function useKeyDrag({ position, grid, dropTarget, onLift, onDrop }: Optio
     .maxPointers(1)
     .onStart((event) => {
       grip.set({ x: left + event.x, y: top + event.y });
+      hasMoved.set(false);
       lift.set(withTiming(1, TIMING));
       scheduleOnRN(onLift);
     })
     .onUpdate((event) => {
+      if (Math.hypot(event.translationX, event.translationY) > MOVE_THRESHOLD) hasMoved.set(true);
       x.set(left + event.translationX);
       y.set(top + event.translationY);
       dropTarget.set(positionUnderFinger(event));
     })
     .onEnd((event, wasDropped) => {
-      const target = wasDropped ? positionUnderFinger(event) : null;
+      if (wasDropped && !hasMoved.get()) scheduleOnRN(onPress);
+      const target = wasDropped && hasMoved.get() ? positionUnderFinger(event) : null;
       dropTarget.set(null);
       lift.set(withTiming(0, TIMING));
       if (target === null || target === position) {

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { CloseButton } from '@/components/ui/CloseButton';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconBadge } from '@/components/ui/IconBadge';
-import { IconButton } from '@/components/ui/IconButton';
 import { SheetHeader } from '@/components/ui/SheetHeader';
+import { SheetHint } from '@/components/ui/SheetHint';
 import { useTextLayout } from '@/components/ui/use-text-layout';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
@@ -19,7 +19,7 @@ const LINES_IN_VIEW = 6;
 
 export function RecentSheet(): ReactNode {
   const styles = useStyles();
-  const { actions } = useApp();
+  const { actions, tape } = useApp();
   const { t } = useTranslation();
   const room = useTextLayout();
   const lines = useAppState((state) => state.recentResults);
@@ -34,7 +34,7 @@ export function RecentSheet(): ReactNode {
         title={t('recent.clearTitle')}
         message={t('recent.clearBody')}
         buttons={[
-          { label: t('recent.clear'), testID: 'confirm', onPress: actions.clearRecentResults },
+          { label: t('recent.clear'), testID: 'confirm', onPress: tape.clearRecentResults },
         ]}
         onDismiss={() => setIsConfirmingClear(false)}
       />
@@ -53,12 +53,7 @@ export function RecentSheet(): ReactNode {
               onPress={() => setIsConfirmingClear(true)}
             />
           )}
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            testID="back"
-            onPress={actions.closeOverlay}
-          />
+          <CloseButton onPress={actions.closeOverlay} />
         </SheetHeader>
         {hasLines ? (
           <FlatList
@@ -66,16 +61,17 @@ export function RecentSheet(): ReactNode {
             initialNumToRender={LINES_IN_VIEW}
             tabIndex={0}
             renderItem={({ item, index }) => (
-              <RecentItem line={item} index={index} disabled={isBlocked} {...room} />
+              <RecentItem item={item} index={index} disabled={isBlocked} {...room} />
             )}
             style={styles.list}
           />
         ) : (
           <IconBadge name="time-outline" />
         )}
-        <AppText variant={hasLines ? 'small' : 'body'} color="textSecondary" style={styles.hint}>
-          {t(hasLines ? hint : 'recent.empty')}
-        </AppText>
+        <SheetHint
+          text={t(hasLines ? hint : 'recent.empty')}
+          style={[styles.hint, !hasLines && styles.explanation]}
+        />
       </View>
     </BottomSheet>
   );
@@ -92,4 +88,5 @@ const useStyles = themedStyles((colors) => ({
   },
 
   hint: { textAlign: 'center' },
+  explanation: { fontSize: 15 },
 }));

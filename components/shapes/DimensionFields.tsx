@@ -1,17 +1,46 @@
-import { createRef, type ReactNode, useMemo } from 'react';
+import { createRef, memo, type ReactNode, type RefObject, useMemo } from 'react';
 import type { TextInput } from 'react-native';
-import { FieldGrid } from '@/components/ui/TextField';
+import { FieldGrid, TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useTranslation } from '@/context/translation';
 import type { Letter } from '@/lib/geometry/dimensions';
 import { fieldError, fieldHelperText, fieldLabel } from '@/lib/geometry/field-text';
-import type { FormField } from '@/lib/geometry/solve-form';
-import { DimensionField, type FieldEvents } from './DimensionField';
+import type { ShapeFormState } from './use-shape-form';
 
-type Props = FieldEvents & { fields: FormField[]; focused: Letter | null };
+type FieldProps = Pick<ShapeFormState, 'onChangeText' | 'onFocusChange'> &
+  Pick<TextFieldProps, 'label' | 'value' | 'error' | 'helperText' | 'autoFocus' | 'inputRef'> & {
+    letter: Letter;
+    nextInput?: RefObject<TextInput | null>;
+  };
+
+/** Memoized, so that typing in one field does not render the others. */
+const DimensionField = memo(function DimensionField({
+  letter,
+  nextInput,
+  onChangeText,
+  onFocusChange,
+  ...field
+}: FieldProps): ReactNode {
+  return (
+    <TextField
+      {...field}
+      testID={`dim-${letter}`}
+      background="background"
+      inputMode="decimal"
+      returnKeyType={nextInput ? 'next' : 'done'}
+      onChangeText={(text) => onChangeText(letter, text)}
+      onFocusChange={(hasFocus) => onFocusChange(letter, hasFocus)}
+      onSubmitEditing={() => nextInput?.current?.focus()}
+    />
+  );
+});
 
 /** The form's fields. The first takes the focus, and Next moves it on. */
-export function DimensionFields({ fields, focused, ...events }: Props): ReactNode {
-  const { t, language } = useTranslation();
+export function DimensionFields({
+  form: { fields, onChangeText, onFocusChange },
+}: {
+  form: ShapeFormState;
+}): ReactNode {
+  const translation = useTranslation();
   const inputs = useMemo(
     () => Array.from({ length: fields.length }, () => createRef<TextInput>()),
     [fields.length],
@@ -21,16 +50,16 @@ export function DimensionFields({ fields, focused, ...events }: Props): ReactNod
       {fields.map((field, index) => (
         <DimensionField
           key={field.letter}
-          {...events}
           letter={field.letter}
-          label={fieldLabel(field, t)}
-          text={field.text}
-          error={fieldError(field, t)}
-          helperText={fieldHelperText(field, language, t)}
-          focused={field.letter === focused}
+          label={fieldLabel(field, translation)}
+          value={field.text}
+          error={fieldError(field, translation)}
+          helperText={fieldHelperText(field, translation)}
           autoFocus={index === 0}
           inputRef={inputs[index]}
           nextInput={inputs[index + 1]}
+          onChangeText={onChangeText}
+          onFocusChange={onFocusChange}
         />
       ))}
     </FieldGrid>

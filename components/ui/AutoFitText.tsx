@@ -8,8 +8,7 @@ type Props = Omit<TextProps, 'children'> & {
   color: string;
   width: number;
   size: number;
-  /** Below this size the text ends in "…" instead. */
-  minSize?: number;
+
   weight?: keyof typeof FONT_FAMILY;
 };
 
@@ -19,12 +18,11 @@ export function AutoFitText({
   color,
   width,
   size,
-  minSize,
   weight = 'bold',
   style,
   ...props
 }: Props): ReactNode {
-  const fontSize = fitFontSize(text, width, size, minSize);
+  const fontSize = fitFontSize(text, width, size);
   return (
     <Text
       numberOfLines={1}

@@ -1,38 +1,33 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal } from 'react-native-paper';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/context/theme';
-import { useTranslation } from '@/context/translation';
-import { DialogContainer } from './DialogContainer';
-import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
+import { AppModal } from './AppModal';
 import { useKeyboardSafeArea } from './use-keyboard-safe-area';
 
-type Props = PropsWithChildren<{ title: string; onDismiss: () => void }>;
+type Props = PropsWithChildren<{
+  title: string;
+  onDismiss: () => void;
+  /** Without it, the sheet is as high as its content. */
+  height?: number;
+}>;
 
-/** A sheet that is open while it is rendered. It has no closing animation to swallow a press. */
-export function BottomSheet({ title, onDismiss, children }: Props): ReactNode {
+export function BottomSheet({ height, ...modal }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { height, insets, onLayout } = useKeyboardSafeArea();
+  const { height: available, insets, onLayout } = useKeyboardSafeArea();
   const fit = {
-    maxHeight: height - insets.top - SPACE.sm,
+    height: height && height + insets.bottom,
+    maxHeight: available - insets.top - SPACE.sm,
     paddingBottom: SPACE.md + insets.bottom,
   };
   return (
-    <KeyboardAvoidingContainer onLayout={onLayout}>
-      <Modal
-        visible
-        testID="sheet"
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.close')}
-        style={styles.modal}
-        contentContainerStyle={styles.surface}
-      >
-        <DialogContainer title={title} onDismiss={onDismiss} style={[styles.panel, fit]}>
-          {children}
-        </DialogContainer>
-      </Modal>
-    </KeyboardAvoidingContainer>
+    <AppModal
+      {...modal}
+      testID="sheet"
+      onLayout={onLayout}
+      style={styles.modal}
+      contentContainerStyle={styles.surface}
+      panelStyle={[styles.panel, fit]}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 /**
- * Forms and sheets open and close at once, so the second half of a double tap would land on
+ * Pages, sheets and dialogs open and close at once, so the second half of a double tap would land on
  * whatever has just come under the finger: a double tap on Send would press a digit and replace the
- * value sent. For a moment, an unseen patch covers that one spot. Every other spot takes a touch.
+ * value sent. For a moment, an invisible patch covers that one spot. Every other spot takes a touch.
  */
 import {
   createContext,
@@ -20,8 +20,8 @@ import { suppressClick } from './suppress-click';
 
 type Touch = { x: number; y: number; time: number };
 
-const SHIELD_MS = 300;
-const REACH = 14;
+const SHIELD_MS = 450;
+const SHIELD_RADIUS = 32;
 /** A change later than this was not caused by the last touch. */
 const CAUSE_MS = 1000;
 
@@ -36,19 +36,40 @@ export function useDoubleTapShield(): void {
   }, [raise]);
 }
 
+function Patch({ touch: { x, y }, onExpire }: { touch: Touch; onExpire: () => void }): ReactNode {
+  const [isTimeUp, setIsTimeUp] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTimeUp(true), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  // It outlasts a finger that is on it, whose lifting would otherwise click what lies beneath.
+  useEffect(() => {
+    if (isTimeUp && !isTouched) onExpire();
+  }, [isTimeUp, isTouched, onExpire]);
+
+  return (
+    <View
+      testID="double-tap-shield"
+      onTouchStart={() => setIsTouched(true)}
+      onTouchCancel={() => setIsTouched(false)}
+      onTouchEnd={(event) => {
+        suppressClick(event);
+        setIsTouched(false);
+      }}
+      style={[styles.patch, { left: x - SHIELD_RADIUS, top: y - SHIELD_RADIUS }]}
+    />
+  );
+}
+
 export function DoubleTapShield({ children }: PropsWithChildren): ReactNode {
   const lastTouch = useRef<Touch | null>(null);
   const [shielded, setShielded] = useState<Touch | null>(null);
-
+  const lower = useCallback(() => setShielded(null), []);
   const raise = useCallback(() => {
     const touch = lastTouch.current;
     if (touch && performance.now() - touch.time < CAUSE_MS) setShielded(touch);
   }, []);
-  useEffect(() => {
-    if (!shielded) return undefined;
-    const lowering = setTimeout(() => setShielded(null), SHIELD_MS);
-    return () => clearTimeout(lowering);
-  }, [shielded]);
 
   function noteTouch({ nativeEvent }: GestureResponderEvent): false {
     lastTouch.current = { x: nativeEvent.pageX, y: nativeEvent.pageY, time: performance.now() };
@@ -58,23 +79,19 @@ export function DoubleTapShield({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={styles.window} onStartShouldSetResponderCapture={noteTouch}>
       <ShieldContext value={raise}>{children}</ShieldContext>
-      {shielded && (
-        <View
-          onTouchEnd={suppressClick}
-          style={[styles.patch, { left: shielded.x - REACH, top: shielded.y - REACH }]}
-        />
-      )}
+      {shielded && <Patch key={shielded.time} touch={shielded} onExpire={lower} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  // On Android, gestures pass through a view that has no fill.
   patch: {
     position: 'absolute',
-    width: 2 * REACH,
-    height: 2 * REACH,
+    width: 2 * SHIELD_RADIUS,
+    height: 2 * SHIELD_RADIUS,
+    borderRadius: SHIELD_RADIUS,
+    // On Android, gestures pass through a view that has no fill.
     backgroundColor: NEARLY_TRANSPARENT,
   },
 });

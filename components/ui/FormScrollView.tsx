@@ -26,6 +26,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         viewport.current.top = nativeEvent.contentOffset.y;
@@ -44,7 +45,9 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: {
+    flexGrow: 1,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.lg,
     paddingBottom: SPACE.sm,

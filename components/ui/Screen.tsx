@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/context/theme';
-import { AppText } from './AppText';
+import { themedStyles, useThemeColors } from '@/context/theme';
+import { AutoFitText } from './AutoFitText';
+import { useDoubleTapShield } from './DoubleTapShield';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { MainContent } from './MainContent';
 import { useKeyboardSafeArea } from './use-keyboard-safe-area';
+import { useTextLayout } from './use-text-layout';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -18,8 +20,11 @@ type Props = PropsWithChildren<{
 
 /** A keyboard on a phone held sideways leaves less than this, and the field needs the header's room. */
 const MIN_HEIGHT_FOR_HEADER = 240;
-const RULE = 2;
-export const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACE.sm + RULE;
+/** The width that the header's buttons, its dot and their gaps take from the title. */
+const BESIDE_ONE_BUTTON = 78;
+const BESIDE_TWO_BUTTONS = 160;
+const HEADER_BORDER = 2;
+export const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACE.sm + HEADER_BORDER;
 
 /** The frame of every page but the calculator: safe area, header, keyboard and greatest width. */
 export function Screen({
@@ -32,10 +37,12 @@ export function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const { height, insets, onLayout } = useKeyboardSafeArea();
+  const { text } = useThemeColors();
+  const { contentWidth, fontScale } = useTextLayout();
+  useDoubleTapShield();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={styles.background}>
-      <View style={styles.highlight} />
       <KeyboardAvoidingContainer onLayout={onLayout}>
         <MainContent covered={Boolean(overlay)} style={styles.fill}>
           <View
@@ -50,14 +57,13 @@ export function Screen({
               {headerLeft}
               <View style={styles.heading}>
                 <View style={styles.dot} />
-                <AppText
-                  variant="title"
+                <AutoFitText
                   role="heading"
-                  maxFontSizeMultiplier={1.15}
-                  style={styles.headingText}
-                >
-                  {title}
-                </AppText>
+                  text={title}
+                  color={text}
+                  width={contentWidth - (headerRight ? BESIDE_TWO_BUTTONS : BESIDE_ONE_BUTTON)}
+                  size={18 * Math.min(fontScale, 1.15)}
+                />
               </View>
               {headerRight ?? <View style={styles.spacer} />}
             </View>
@@ -77,17 +83,10 @@ const useStyles = themedStyles((colors) => ({
   hidden: { display: 'none' },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  highlight: {
-    position: 'absolute',
-    right: 0,
-    width: 176,
-    height: 164,
-    borderBottomLeftRadius: 140,
-    backgroundColor: colors.highlight,
-  },
+
   header: {
     backgroundColor: colors.surface,
-    borderBottomWidth: RULE,
+    borderBottomWidth: HEADER_BORDER,
     borderColor: colors.primaryContainer,
   },
   headerContent: {
@@ -105,8 +104,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
-  headingText: { flexShrink: 1, lineHeight: 21 },
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary },
-  // It centres the title, and gives way before a long one has to wrap.
+  // It centres the title, and gives way to a long one.
   spacer: { width: MIN_TOUCH_SIZE, flexShrink: 100_000 },
 }));

@@ -12,18 +12,23 @@ type Props<Option> = {
   options: readonly Option[];
   value: Option;
   getLabel: (option: Option) => string;
+  /** For options that are written as signs. */
+  getAccessibilityLabel?: (option: Option) => string;
+  fontSize?: number;
   onChange: (option: Option) => void;
   testIDPrefix: string;
   /** How far the control stands in from the page's margin on each side. */
   indent?: number;
 };
 
-/** One choice among a few, on Paper's segmented buttons, with labels sized to be whole. */
+/** One choice among a few, on Paper's segmented buttons, with labels that shrink to fit. */
 export function SegmentedControl<Option extends string>({
   accessibilityLabel,
   options,
   value,
   getLabel,
+  getAccessibilityLabel = getLabel,
+  fontSize = 14,
   onChange,
   testIDPrefix,
   indent = 0,
@@ -33,7 +38,7 @@ export function SegmentedControl<Option extends string>({
   const { contentWidth, fontScale } = useTextLayout();
   const labelWidth = (contentWidth - 2 * indent) / options.length - SPACE.sm;
   const size = Math.min(
-    ...options.map((option) => fitFontSize(getLabel(option), labelWidth, 14 * fontScale)),
+    ...options.map((option) => fitFontSize(getLabel(option), labelWidth, fontSize * fontScale)),
   );
   const buttons = options.map((option) => ({
     value: option,
@@ -41,8 +46,8 @@ export function SegmentedControl<Option extends string>({
     // Paper's checked state does not reach a browser's screen reader.
     accessibilityLabel:
       Platform.OS === 'web' && option === value
-        ? t('common.selected', { name: getLabel(option) })
-        : undefined,
+        ? t('common.selected', { name: getAccessibilityLabel(option) })
+        : getAccessibilityLabel(option),
     testID: `${testIDPrefix}-${option}`,
     style: styles.segment,
     labelStyle: [styles.label, { fontSize: size / fontScale, maxWidth: labelWidth }],

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { AppText } from './AppText';
+import { SheetHint } from './SheetHint';
 
 type Props = PropsWithChildren<{ title: string; hint?: string }>;
 
@@ -13,11 +14,7 @@ export function SheetHeader({ title, hint, children }: Props): ReactNode {
         <AppText variant="title" role="heading">
           {title}
         </AppText>
-        {hint !== undefined && (
-          <AppText variant="small" color="textSecondary">
-            {hint}
-          </AppText>
-        )}
+        {hint !== undefined && <SheetHint text={hint} />}
       </View>
       {children}
     </View>

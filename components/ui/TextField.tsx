@@ -1,33 +1,40 @@
 import { type PropsWithChildren, type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { StyleSheet, type TextInput as NativeTextInput, View } from 'react-native';
-import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/constants/tokens';
 import { useThemeColors, useThemeScheme } from '@/context/theme';
+import { useTranslation } from '@/context/translation';
+import { textWidth } from '@/lib/layout/fit-text';
 import { AutoFitText } from './AutoFitText';
+import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { ScrollIntoViewContext } from './FormScrollView';
-import { useAnnouncement } from './use-announcement';
 import { useTextLayout } from './use-text-layout';
 
-type Props = Pick<
+export type TextFieldProps = Pick<
   TextInputProps,
-  'value' | 'onChangeText' | 'autoFocus' | 'inputMode' | 'returnKeyType' | 'onSubmitEditing'
-> & {
-  label: string;
-  testID: string;
-  /** The colour behind the field. The label uses it to cover the outline. */
-  background: 'background' | 'surface';
-  error: string | null;
-  helperText: string | null;
-  /** A button at the far end of the field. */
-  right?: ReactNode;
-  inputRef?: Ref<NativeTextInput>;
-  onFocusChange?: (focused: boolean) => void;
-};
+  | 'value'
+  | 'onChangeText'
+  | 'autoFocus'
+  | 'selectTextOnFocus'
+  | 'inputMode'
+  | 'returnKeyType'
+  | 'onSubmitEditing'
+> &
+  FieldMessageProps & {
+    label: string;
+    /** The colour behind the field. The label uses it to cover the outline. */
+    background: 'background' | 'surface';
+    /** A button at the far end of the field. */
+    right?: ReactNode;
+    inputRef?: Ref<NativeTextInput>;
+    onFocusChange?: (focused: boolean) => void;
+  };
 
 const MIN_FIELD_WIDTH = 136;
+const FONT_SIZE = 18;
 const LABEL_SIZE = 12;
 
-/** Lays fields out two to a row, or one where large text needs the width. */
+/** Lays fields out two to a row, or one where long or large text needs the width. */
 export function FieldGrid({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.rows}>{children}</View>;
 }
@@ -41,18 +48,22 @@ export function TextField({
   inputRef,
   onFocusChange,
   ...input
-}: Props): ReactNode {
+}: TextFieldProps): ReactNode {
   const colors = useThemeColors();
   const scheme = useThemeScheme();
+  const { t } = useTranslation();
   const scrollIntoView = use(ScrollIntoViewContext);
   const { contentWidth, fontScale } = useTextLayout();
   const box = useRef<View>(null);
   const [focused, setFocused] = useState(false);
   const half = Math.floor((contentWidth - SPACE.sm) / 2);
-  const width = half < MIN_FIELD_WIDTH * fontScale ? contentWidth : half;
+  const needed =
+    textWidth(input.value ?? '', FONT_SIZE * fontScale) +
+    SPACE.lg +
+    (right ? MIN_TOUCH_SIZE : SPACE.lg);
+  const width = half < Math.max(needed, MIN_FIELD_WIDTH * fontScale) ? contentWidth : half;
+  const hasNext = input.returnKeyType === 'next';
   const labelColor = focused ? colors.primary : colors.textSecondary;
-  const message = error ?? helperText;
-  useAnnouncement(error);
 
   function changeFocus(hasFocus: boolean): void {
     setFocused(hasFocus);
@@ -63,6 +74,7 @@ export function TextField({
   return (
     <View
       ref={box}
+      testID={`field-${input.testID}`}
       collapsable={false}
       style={[styles.field, { width, paddingTop: (LABEL_SIZE * fontScale * 2) / 3 }]}
     >
@@ -76,7 +88,8 @@ export function TextField({
           error={error !== null}
           autoComplete="off"
           autoCorrect={false}
-          blurOnSubmit={input.returnKeyType !== 'next'}
+          blurOnSubmit={!hasNext}
+          inputAccessoryViewButtonLabel={t(hasNext ? 'common.next' : 'common.done')}
           disableFullscreenUI
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -98,18 +111,7 @@ export function TextField({
         size={LABEL_SIZE * fontScale}
         style={[styles.label, { backgroundColor: colors[background] }]}
       />
-      {message !== null && (
-        <HelperText
-          type={error === null ? 'info' : 'error'}
-          role={error === null ? undefined : 'alert'}
-          testID={`${input.testID}-${error === null ? 'note' : 'problem'}`}
-          padding="none"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.message}
-        >
-          {message}
-        </HelperText>
-      )}
+      <FieldMessage testID={input.testID} error={error} helperText={helperText} />
     </View>
   );
 }
@@ -117,9 +119,9 @@ export function TextField({
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.sm },
   field: { flexGrow: 1 },
-  input: { height: 52, fontSize: 18 },
+  input: { height: 52, fontSize: FONT_SIZE },
   outline: { borderRadius: RADIUS.control },
-  besideRight: { paddingRight: MIN_TOUCH_SIZE },
+  besideRight: { marginRight: MIN_TOUCH_SIZE - SPACE.lg },
   right: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   label: {
     position: 'absolute',
@@ -128,5 +130,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     pointerEvents: 'none',
   },
-  message: { fontSize: 13, paddingBottom: 0, paddingLeft: SPACE.sm },
 });

@@ -1,6 +1,6 @@
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMeasuredSize } from './use-measured-size';
+import { useMeasuredHeight } from './use-measured-height';
 
 type KeyboardSafeArea = {
   height: number;
@@ -13,8 +13,7 @@ type KeyboardSafeArea = {
 export function useKeyboardSafeArea(): KeyboardSafeArea {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const [measured, onLayout] = useMeasuredSize();
-  const { height } = measured ?? window;
+  const [height, onLayout] = useMeasuredHeight(window.height);
   const keyboardHeight = Math.max(0, window.height - height);
   return {
     height,

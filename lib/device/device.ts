@@ -9,7 +9,7 @@ export type KeyValueStorage = {
 export type Device = {
   storage: KeyValueStorage;
   haptics: { keyDown: () => Promise<void>; keyHeld: () => Promise<void> };
-  sound: { load: () => Promise<unknown>; click: () => Promise<void> };
+  sound: { load: () => Promise<unknown>; click: () => Promise<void>; release: () => Promise<void> };
   clipboard: { read: () => Promise<string>; write: (text: string) => Promise<boolean> };
   /** The phone's first language, such as `sk`. */
   language: () => string | null;

@@ -5,7 +5,5 @@ export function isFeedbackAllowed(): boolean {
   return true;
 }
 
-/** Android reports a player that has reached its end as not loaded, so `isLoaded` is no guide. */
-export function canPlay(_player: AudioPlayer): boolean {
-  return true;
-}
+/** A phone's player takes `play` at once, and starts when it has loaded. */
+export async function whenPlayable(_player: AudioPlayer): Promise<void> {}

@@ -6,6 +6,12 @@ export function isFeedbackAllowed(): boolean {
 }
 
 /** The web player's failure to play is an unhandled rejection, which cannot be caught. */
-export function canPlay(player: AudioPlayer): boolean {
-  return player.isLoaded;
+export function whenPlayable(player: AudioPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const subscription = player.addListener('playbackStatusUpdate', ({ isLoaded }) => {
+      subscription.remove();
+      if (isLoaded) resolve();
+      else reject(new Error('The click did not load'));
+    });
+  });
 }

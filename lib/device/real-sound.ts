@@ -1,31 +1,36 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import clickSound from '@/assets/sounds/click.wav';
 import type { Device } from './device';
-import { canPlay, isFeedbackAllowed } from './real-readiness';
+import { isFeedbackAllowed, whenPlayable } from './real-readiness';
 
-// Players take turns, so that a fast press does not cut the click before it short.
-const PLAYER_COUNT = 3;
-
-async function createPlayers(): Promise<AudioPlayer[]> {
+async function createPlayer(): Promise<AudioPlayer> {
   // The default mode ignores the silent switch and stops the user's music.
   await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
-  return Array.from({ length: PLAYER_COUNT }, () =>
-    createAudioPlayer(clickSound, { keepAudioSessionActive: true }),
-  );
+  const player = createAudioPlayer(clickSound, { keepAudioSessionActive: true });
+  await whenPlayable(player);
+  return player;
 }
 
+/** One player serves, since the click is over long before a thumb can press again. */
 export function createRealSound(): Device['sound'] {
-  let players: Promise<AudioPlayer[]> | undefined;
-  let clicks = 0;
-  const load = (): Promise<AudioPlayer[]> => (players ??= createPlayers());
+  let loading: Promise<AudioPlayer> | undefined;
+  const load = (): Promise<AudioPlayer> => (loading ??= createPlayer());
 
-  async function click(): Promise<void> {
-    if (!isFeedbackAllowed()) return;
-    const player = (await load())[clicks++ % PLAYER_COUNT];
-    if (!player || !canPlay(player)) return;
-    await player.seekTo(0);
-    player.play();
-  }
-
-  return { load, click };
+  return {
+    load,
+    async click() {
+      if (!isFeedbackAllowed()) return;
+      const player = await load();
+      await player.seekTo(0);
+      player.play();
+    },
+    async release() {
+      const released = loading;
+      loading = undefined;
+      const player = await released;
+      // On Android `remove` only unregisters a player. It is `release` that ends its media session.
+      player?.remove();
+      player?.release();
+    },
+  };
 }

@@ -56,6 +56,12 @@ export function isInRange(amount: Amount): boolean {
   return Math.abs(trusted(amount).e) <= MAX_EXPONENT;
 }
 
+/** Rounds down just under 1e100, so that a valid amount is never written as one out of range. */
+export function roundWithinRange(amount: Amount, digits: number): Amount {
+  const rounded = amount.toSignificantDigits(digits);
+  return isInRange(rounded) ? rounded : amount.toSignificantDigits(digits, Decimal.ROUND_DOWN);
+}
+
 function checked(amount: Amount): Amount {
   if (!isInRange(amount)) throw new ArithmeticError('overflow');
   return amount.isZero() ? ZERO : amount;

@@ -1,66 +1,80 @@
-/** The states that a calculation can be in, and the commands that move it between them. */
+/**
+ * A calculation is plain data: the numbers and operators that the user entered. Totals, the
+ * expression, the tape and the stored form are all derived from it.
+ */
 import type { Amount, ErrorCode } from './arithmetic';
-import { extend, type Joint, type Link, type Operator } from './chain';
-import { type Operand, type Source, type UnaryFunction, type Value, valueOf } from './operand';
+import {
+  type Operand,
+  rateOf,
+  type UnaryFunction,
+  valueOperand,
+  type ValueSource,
+} from './operand';
+
+export const BINARY_OPERATORS = ['add', 'sub', 'mul', 'div'] as const;
+export const MAX_STEPS = 1000;
+
+export type Operator = (typeof BINARY_OPERATORS)[number];
+
+/** A number with the operator before it. Only the first has none. */
+export type Step = { operator: Operator | null; operand: Operand };
+
+/** What the next number will get: the operator pressed for it, and a lone minus sign. */
+export type Pending = { operator: Operator | null; negative: boolean };
+
+/** `pending` is null while the last step is still being entered. */
+export type Draft = { phase: 'draft'; steps: Step[]; pending: Pending | null };
+export type Finished = Omit<Draft, 'phase'> & { phase: 'finished' };
+export type ValidCalculation = Draft | Finished;
+type Failed = { phase: 'failed'; error: ErrorCode; before: ValidCalculation; cause: Command };
+export type Calculation = ValidCalculation | Failed;
 
 export type Command =
   | { type: 'digit'; digit: string }
   | { type: 'operator'; operator: Operator }
   | { type: 'function'; name: UnaryFunction }
-  | { type: 'value'; value: Value }
-  | { type: 'point' | 'sign' | 'back' | 'equals' | 'clear' };
+  | { type: 'value'; value: Operand }
+  | { type: 'point' | 'sign' | 'back' | 'deleteNumber' | 'equals' | 'clear' };
 
-export function valueCommand(amount: Amount, source: Source, label?: string | null): Command {
-  return { type: 'value', value: valueOf(amount, source, label) };
+export const CLEARED: Draft = {
+  phase: 'draft',
+  steps: [],
+  pending: { operator: null, negative: false },
+};
+
+export function valueCommand(amount: Amount, source: ValueSource, origin?: object): Command {
+  return { type: 'value', value: valueOperand(amount, source, origin) };
 }
 
-/** A lone sign waits for the number that it will belong to, and is not yet an operand. */
-export type Entry = Operand | { kind: 'sign' } | { kind: 'none' };
-
-export type Draft = {
-  phase: 'draft';
-  pending: Joint | null;
-  entry: Entry;
-  /** Whether this is a finished calculation that ⌫ opened again. */
-  reopened: boolean;
-};
-export type Finished = { phase: 'finished'; result: Value; last: Link; draft: Draft };
-export type Failed = {
-  phase: 'failed';
-  error: ErrorCode;
-  before: Draft | Finished;
-  cause: Command;
-};
-export type Calculation = Draft | Finished | Failed;
-
-export const MAX_OPERANDS = 1000;
-export const NO_ENTRY: Entry = { kind: 'none' };
-
-export function startWith(entry: Entry): Draft {
-  return { phase: 'draft', pending: null, entry, reopened: false };
+export function startWith(operand: Operand): Draft {
+  return { phase: 'draft', steps: [{ operator: null, operand }], pending: null };
 }
-
-export const CLEARED = startWith(NO_ENTRY);
 
 export function isCleared(calculation: Calculation): boolean {
-  return calculation.phase === 'draft' && !calculation.pending && calculation.entry.kind === 'none';
+  return (
+    calculation.phase === 'draft' &&
+    calculation.steps.length === 0 &&
+    !calculation.pending?.negative
+  );
 }
 
-export function operandIn({ entry }: Draft): Operand | null {
-  return entry.kind === 'none' || entry.kind === 'sign' ? null : entry;
+/** In an error, the calculation as it was just before the key that failed. */
+export function lastValid(calculation: Calculation): ValidCalculation {
+  return calculation.phase === 'failed' ? calculation.before : calculation;
 }
 
-export function operandCount(draft: Draft): number {
-  return (draft.pending?.left.count ?? 0) + (operandIn(draft) ? 1 : 0);
+/** The step that is still being entered, if there is one. */
+export function openStep(calculation: Calculation): Step | undefined {
+  return calculation.phase === 'draft' && !calculation.pending
+    ? calculation.steps.at(-1)
+    : undefined;
 }
 
-/** The draft as = takes it: without a trailing operator or a lone sign. */
-export function lastLink(draft: Draft): Link | null {
-  const operand = operandIn(draft);
-  return operand ? extend(draft.pending, operand) : (draft.pending?.left ?? null);
+export function isAdditive(operator: Operator | null): boolean {
+  return operator === 'add' || operator === 'sub';
 }
 
-/** What the next key works on. After =, that is a new calculation holding the result. */
-export function draftOf(calculation: Draft | Finished): Draft {
-  return calculation.phase === 'draft' ? calculation : startWith(calculation.result);
+/** After + or −, b% is that share of everything to its left. Anywhere else it is only b/100. */
+export function isPercentage({ operator, operand }: Step): boolean {
+  return isAdditive(operator) && rateOf(operand) !== null;
 }

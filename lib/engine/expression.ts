@@ -1,14 +1,23 @@
-/** Writes a calculation out for the expression line and for recent results. */
-import { type Calculation, type Draft, draftOf, type Failed, operandIn } from './calculation';
-import { closesBracket, type Joint, type Link, type Operator } from './chain';
-import { equalitySign, groupDigits, MINUS } from './format';
-import { normalized, type Notation, notationAfter, type Operand } from './operand';
+/** Writes a calculation out, for the display, the tape and recent results. */
+import { draftOf, modifyOpenNumber } from './advance';
+import {
+  type Calculation,
+  isAdditive,
+  isPercentage,
+  openStep,
+  type Operator,
+  type Step,
+  type ValidCalculation,
+} from './calculation';
+import { equalitySign, MINUS } from './format';
+import { formatOperand, type Modifier, normalized, type Operand } from './operand';
+import { totalOf } from './totals';
 
-/** A key's label stays apart from the text around it, whose decimal marks follow the language. */
-export type Piece = string | { label: string };
+/** `√(9²)` is `√(`, `9` and `²)`. The number stands apart so that a label can take its place. */
+export type WrittenOperand = { before: string; number: string; after: string };
 
-/** `settled` does not change while an operand is typed, so only `tail` is drawn again. */
-type WrittenExpression = { brackets: number; settled: Link | null; tail: Piece[] };
+/** A step as the expression writes it: `before` has its operator, and `after` any closing bracket. */
+export type WrittenStep = WrittenOperand & { step: Step };
 
 export const OPERATOR_SIGNS: Record<Operator, string> = {
   add: '+',
@@ -17,87 +26,67 @@ export const OPERATOR_SIGNS: Record<Operator, string> = {
   div: '÷',
 };
 
-const AFFIXES = {
+const AFFIXES: Record<Modifier, [string, string]> = {
   sqrt: ['√', ''],
   square: ['', '²'],
   percent: ['', '%'],
   negate: [MINUS, ''],
-} as const;
+};
 
-function merged(pieces: Piece[]): Piece[] {
-  const runs: Piece[] = [];
-  for (const piece of pieces) {
-    const previous = runs[runs.length - 1];
-    if (typeof piece === 'string' && typeof previous === 'string') {
-      runs[runs.length - 1] = previous + piece;
-    } else if (piece !== '') {
-      runs.push(piece);
-    }
-  }
-  return runs;
-}
-
-function writeNotation(notation: Notation): Piece[] {
-  if (notation.kind === 'numeral') return [notation.text];
-  if (notation.kind === 'label') return [{ label: notation.label }];
-  const { applied, inner } = notation;
-  const [before, after] = AFFIXES[applied];
-  const isNegative = inner.kind === 'numeral' && inner.text.startsWith(MINUS);
-  return inner.kind === 'applied' || (isNegative && applied !== 'percent')
-    ? [before, '(', ...writeNotation(inner), ')', after]
-    : [before, ...writeNotation(inner), after];
-}
-
-function writeOperand(operand: Operand): Piece[] {
-  if (operand.kind === 'typed') return [groupDigits(operand.text)];
-  return writeNotation(
-    operand.kind === 'percentage' ? notationAfter('percent', operand.rate) : operand.notation,
+export function writeOperand(operand: Operand): WrittenOperand {
+  const number = formatOperand(normalized({ ...operand, modifiers: [] }));
+  return operand.modifiers.reduce(
+    ({ before, after }, modifier, index) => {
+      const [prefix, suffix] = AFFIXES[modifier];
+      const needsBrackets = index > 0 || (number.startsWith(MINUS) && modifier !== 'percent');
+      return needsBrackets
+        ? { before: `${prefix}(${before}`, number, after: `${after})${suffix}` }
+        : { before: prefix, number, after: suffix };
+    },
+    { before: '', number, after: '' },
   );
 }
 
-function writeJoint(joint: Joint | null, right: Operand | null): string {
-  return joint
-    ? `${closesBracket(joint, right) ? ')' : ''} ${OPERATOR_SIGNS[joint.operator]} `
-    : '';
+/** Whether all up to a step needs brackets to be read as it is worked out: `(12 + 8) + 23%`. */
+function closesBracket(
+  { steps, pending, phase }: ValidCalculation,
+  step: Step,
+  index: number,
+): boolean {
+  const next = steps[index + 1];
+  if (next && isPercentage(next)) return index > 0;
+  const operator = (next ?? (phase === 'draft' ? pending : null))?.operator;
+  return operator !== undefined && !isAdditive(operator) && isPercentage(step);
 }
 
-/** The operands after the first `skipped` and up to `last`, each with the operator before it. */
-export function writeLinks(last: Link, skipped: number): Piece[] {
-  const pieces: Piece[] = [];
-  for (let link: Link | undefined = last; link && link.count > skipped; link = link.joint?.left) {
-    const operand = link.operand.kind === 'typed' ? normalized(link.operand) : link.operand;
-    pieces.unshift(writeJoint(link.joint, operand), ...writeOperand(operand));
-  }
-  return merged(pieces);
+/** The last `count` steps. Their brackets all open at the very start, which is the caller's to write. */
+export function writeSteps(calculation: ValidCalculation, count: number): WrittenStep[] {
+  const start = Math.max(0, calculation.steps.length - count);
+  return calculation.steps.slice(start).map((step, offset) => {
+    const { operator, operand } = step;
+    const { before, number, after } = writeOperand(operand);
+    const showsAsTyped = step === openStep(calculation) && operand.modifiers.length === 0;
+    return {
+      step,
+      before: operator ? ` ${OPERATOR_SIGNS[operator]} ${before}` : before,
+      number: showsAsTyped ? formatOperand(operand) : number,
+      after: closesBracket(calculation, step, start + offset) ? `${after})` : after,
+    };
+  });
 }
 
-function writeEntry({ entry }: Draft): Piece[] {
-  if (entry.kind === 'none') return [];
-  return entry.kind === 'sign' ? [MINUS] : writeOperand(entry);
+/** What follows the last number: = or ≈, or an operator and a lone sign. */
+export function writeEnding({ phase, steps, pending }: ValidCalculation): string {
+  if (phase === 'finished') return ` ${equalitySign(totalOf(steps))}`;
+  const operator = pending?.operator ? ` ${OPERATOR_SIGNS[pending.operator]} ` : '';
+  return pending?.negative ? operator + MINUS : operator.trimEnd();
 }
 
-function writeDraft(draft: Draft, entry: Piece[] = writeEntry(draft)): WrittenExpression {
-  const { pending } = draft;
-  const operand = operandIn(draft);
-  const joint = writeJoint(pending, operand);
-  return {
-    brackets: pending ? pending.left.brackets + Number(closesBracket(pending, operand)) : 0,
-    settled: pending?.left ?? null,
-    tail: merged(entry.length > 0 ? [joint, ...entry] : [joint.trimEnd()]),
-  };
-}
-
-function writeFailed({ before, cause }: Failed): WrittenExpression {
-  const draft = draftOf(before);
-  const operand = operandIn(draft);
-  if (cause.type !== 'function' || !operand || operand.kind === 'percentage')
-    return writeDraft(draft);
-  return writeDraft(draft, writeNotation(notationAfter(cause.name, operand)));
-}
-
-export function writeExpression(calculation: Calculation): WrittenExpression {
-  if (calculation.phase === 'draft') return writeDraft(calculation);
-  if (calculation.phase === 'failed') return writeFailed(calculation);
-  const { last, result } = calculation;
-  return { brackets: last.brackets, settled: last, tail: [` ${equalitySign(result.amount)}`] };
+/** In an error the expression shows what was tried, with the function that failed. */
+export function attemptedCalculation(calculation: Calculation): ValidCalculation {
+  if (calculation.phase !== 'failed') return calculation;
+  const { before, cause } = calculation;
+  return cause.type === 'function'
+    ? modifyOpenNumber(draftOf(before), cause.name)
+    : draftOf(before);
 }

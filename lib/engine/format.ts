@@ -1,5 +1,5 @@
-/** Writes amounts for people to read. The decimal mark is always a point: languages come later. */
-import { type Amount, trusted } from './arithmetic';
+/** Writes amounts for people to read. The decimal mark is always a point here; `localize` changes it. */
+import { type Amount, roundWithinRange, trusted } from './arithmetic';
 
 export const ENTRY_DIGITS = 15;
 export const RESULT_DIGITS = 12;
@@ -13,12 +13,16 @@ export function groupDigits(text: string): string {
     .replace(/^-/, MINUS);
 }
 
+export function formatScientific(amount: Amount): string {
+  return groupDigits(amount.toExponential().replace('+', ''));
+}
+
 export function formatAmount(amount: Amount, digits: number = RESULT_DIGITS): string {
   const exact = trusted(amount);
   const size = exact.abs();
-  const rounded = exact.toSignificantDigits(digits);
+  const rounded = roundWithinRange(exact, digits);
   const scientific = size.greaterThan(1e15) || (size.lessThan(1e-9) && !size.isZero());
-  return groupDigits(scientific ? rounded.toExponential().replace('+', '') : rounded.toFixed());
+  return scientific ? formatScientific(rounded) : groupDigits(rounded.toFixed());
 }
 
 /** The sign to put before a result: `≈` when its twelve digits are not all of it. */

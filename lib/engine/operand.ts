@@ -1,107 +1,96 @@
-/** The operands of a calculation, and what the one-operand keys do to them. */
+/** One number of a calculation, as the user entered it, and what the one-number keys do to it. */
 import { type Amount, hundredth, multiply, negate, squareRoot, toAmount } from './arithmetic';
 import { ENTRY_DIGITS, formatAmount, groupDigits, RESULT_DIGITS } from './format';
 import { toggleSign } from './typing';
 
-export type UnaryFunction = 'sqrt' | 'square' | 'percent';
-
-/** How the expression line writes a value. It never takes part in the arithmetic. */
-export type Notation =
-  | { kind: 'numeral'; text: string }
-  | { kind: 'label'; label: string }
-  | { kind: 'applied'; applied: UnaryFunction | 'negate'; inner: Notation; depth: number };
-
+export const MODIFIERS = ['sqrt', 'square', 'percent', 'negate'] as const;
 /**
- * `given`: a number that someone wrote, such as a Number key, π or a paste.
- * `recalled`: an earlier result. `derived`: just worked out, by a function or outside the engine.
+ * `typed`: entered digit by digit. `given`: entered whole, by a Number key, π or a paste.
+ * `recalled`: an earlier result. `derived`: worked out elsewhere, as a shape's area is.
  */
-export type Source = 'given' | 'recalled' | 'derived';
+export const SOURCES = ['typed', 'given', 'recalled', 'derived'] as const;
+export const MAX_MODIFIERS = 3;
 
-type Typed = { kind: 'typed'; text: string };
-export type Value = { kind: 'value'; amount: Amount; source: Source; notation: Notation };
-/** A percentage after + or −: `amount` is `rate` per cent of everything to its left. */
-type Percentage = { kind: 'percentage'; amount: Amount; rate: Value };
-export type Plain = Typed | Value;
-export type Operand = Plain | Percentage;
+export type Modifier = (typeof MODIFIERS)[number];
+export type UnaryFunction = Exclude<Modifier, 'negate'>;
+export type ValueSource = Exclude<(typeof SOURCES)[number], 'typed'>;
 
-const MAX_NESTING = 3;
+export type Operand = {
+  /** Decimal text with a point, unrounded, before any modifier. */
+  text: string;
+  source: (typeof SOURCES)[number];
+  /** The keys pressed on it since, in order. */
+  modifiers: Modifier[];
+  /** A key's label, or a shape. The engine only carries it. */
+  origin?: object;
+};
 
-const UNARY_FUNCTIONS: Record<UnaryFunction, (amount: Amount) => Amount> = {
+const MODIFY: Record<Modifier, (amount: Amount) => Amount> = {
   sqrt: squareRoot,
   square: (amount) => multiply(amount, amount),
   percent: hundredth,
+  negate,
 };
 
-export function digitsShown(source: Source): number {
-  return source === 'given' ? ENTRY_DIGITS : RESULT_DIGITS;
+export function typedOperand(text: string): Operand {
+  return { text, source: 'typed', modifiers: [] };
 }
 
-export function valueOf(amount: Amount, source: Source, label: string | null = null): Value {
-  const notation: Notation =
-    label === null
-      ? { kind: 'numeral', text: formatAmount(amount, digitsShown(source)) }
-      : { kind: 'label', label };
-  return { kind: 'value', amount, source, notation };
+export function valueOperand(amount: Amount, source: ValueSource, origin?: object): Operand {
+  return { text: amount.toString(), source, modifiers: [], origin };
 }
 
-export function amountOf(operand: Operand): Amount {
-  return operand.kind === 'typed' ? toAmount(operand.text) : operand.amount;
+export function amountOf({ text, modifiers }: Operand): Amount {
+  return modifiers.reduce((amount, modifier) => MODIFY[modifier](amount), toAmount(text));
 }
 
-/** Typed text without what only typing needs: `5.` becomes `5`, and `-0` becomes `0`. */
-export function normalized(operand: Typed): Typed {
-  return { kind: 'typed', text: amountOf(operand).toFixed() };
+/** Whether digits and ⌫ edit it a character at a time. Any other operand is a value. */
+export function isTyped({ source, modifiers }: Operand): boolean {
+  return source === 'typed' && modifiers.length === 0;
 }
 
-function asValue(operand: Plain): Value {
-  if (operand.kind === 'value') return operand;
-  const notation: Notation = { kind: 'numeral', text: groupDigits(normalized(operand).text) };
-  return { kind: 'value', amount: amountOf(operand), source: 'given', notation };
+export function isWorkedOut({ source, modifiers }: Operand): boolean {
+  return source === 'derived' || modifiers.some((modifier) => modifier !== 'negate');
 }
 
-export function notationAfter(applied: UnaryFunction | 'negate', operand: Plain): Notation {
-  const { notation, amount, source } = asValue(operand);
-  const depth = notation.kind === 'applied' ? notation.depth + 1 : 1;
-  if (depth > MAX_NESTING) return notationAfter(applied, valueOf(amount, source));
-  return { kind: 'applied', applied, inner: notation, depth };
+export function digitsShown(operand: Operand): number {
+  return operand.source === 'recalled' || isWorkedOut(operand) ? RESULT_DIGITS : ENTRY_DIGITS;
 }
 
-export function applyFunction(name: UnaryFunction, operand: Plain): Value {
-  const amount = UNARY_FUNCTIONS[name](amountOf(operand));
-  return { kind: 'value', amount, source: 'derived', notation: notationAfter(name, operand) };
+/** The number that an operand comes to, as the result line shows it. */
+export function formatOperand(operand: Operand): string {
+  return isTyped(operand)
+    ? groupDigits(operand.text)
+    : formatAmount(amountOf(operand), digitsShown(operand));
 }
 
-export function percentageOf(whole: Amount, rate: Plain): Percentage {
-  return {
-    kind: 'percentage',
-    amount: multiply(whole, hundredth(amountOf(rate))),
-    rate: asValue(rate),
-  };
+/** Drops what only typing needs: `5.` becomes `5`, and `-0` becomes `0`. */
+export function normalized(operand: Operand): Operand {
+  return isTyped(operand) ? typedOperand(toAmount(operand.text).toFixed()) : operand;
 }
 
-export function negatedValue(value: Value): Value {
-  const { notation, source } = value;
-  const amount = negate(value.amount);
-  if (notation.kind === 'numeral') return valueOf(amount, source);
-  const undoesNegation = notation.kind === 'applied' && notation.applied === 'negate';
-  return {
-    ...value,
-    amount,
-    notation: undoesNegation ? notation.inner : notationAfter('negate', value),
-  };
+export function withModifier(operand: Operand, modifier: Modifier): Operand {
+  // Deeper nesting could not be read, and would let one number grow without limit in storage.
+  const inner =
+    operand.modifiers.length < MAX_MODIFIERS ? operand : valueOperand(amountOf(operand), 'derived');
+  return { ...inner, modifiers: [...inner.modifiers, modifier] };
+}
+
+function beforeModifier(operand: Operand, last: Modifier): Operand | null {
+  const { modifiers } = operand;
+  return modifiers.at(-1) === last ? { ...operand, modifiers: modifiers.slice(0, -1) } : null;
+}
+
+/** The 10 of 10%, or null for an operand that does not end in %. */
+export function rateOf(operand: Operand): Operand | null {
+  return beforeModifier(operand, 'percent');
 }
 
 export function negated(operand: Operand): Operand {
-  switch (operand.kind) {
-    case 'typed':
-      return { kind: 'typed', text: toggleSign(operand.text) };
-    case 'value':
-      return negatedValue(operand);
-    case 'percentage':
-      return {
-        kind: 'percentage',
-        amount: negate(operand.amount),
-        rate: negatedValue(operand.rate),
-      };
-  }
+  const rate = rateOf(operand);
+  if (rate) return withModifier(negated(rate), 'percent');
+  // A label or a shape describes the text, so that text must stay as it is.
+  const isBare = !operand.origin && operand.modifiers.length === 0;
+  if (isBare) return { ...operand, text: toggleSign(operand.text) };
+  return beforeModifier(operand, 'negate') ?? withModifier(operand, 'negate');
 }

@@ -1,12 +1,17 @@
 /** Edits the text of a number being typed. The text may be empty, or only its sign. */
 import { ENTRY_DIGITS } from './format';
 
-/** The zero before a decimal point is not one of them. */
-export function typedDigitCount(text: string): number {
+/** A lone zero before the decimal point does not count. */
+function typedDigitCount(text: string): number {
   return text.replace(/^-?0?/, '').replace('.', '').length;
 }
 
-function hasNoRoom(text: string): boolean {
+/** Whether the keypad could have produced the text. */
+export function isTypable(text: string): boolean {
+  return /^-?(0|[1-9]\d*)(\.\d*)?$/.test(text) && typedDigitCount(text) <= ENTRY_DIGITS;
+}
+
+export function hasNoRoom(text: string): boolean {
   return typedDigitCount(text) >= ENTRY_DIGITS;
 }
 

@@ -1,13 +1,13 @@
-/** Rules that tell an impossible shape. Each applies only once the lengths it compares are known. */
+/** Rules that detect an impossible shape. Each applies only once the lengths it compares are known. */
 import type { Lengths, Letter } from './dimensions';
 
-export type Breach = {
+export type LimitError = {
   code: 'triangleInequality' | 'sideTooLong' | 'heightTooLong';
   letter: Letter;
   /** What the length at fault was compared with, such as `a + b`. */
   bound: string;
 };
-export type Limit = (lengths: Partial<Lengths>) => Breach | null;
+export type Limit = (lengths: Partial<Lengths>) => LimitError | null;
 
 /** Honest tape measurements never agree exactly. */
 export const TAPE_TOLERANCE = '1.02';
@@ -19,7 +19,7 @@ export function heightWithin(side: Letter, tolerance: string = '1'): Limit {
       : null;
 }
 
-export function sidesMeet(letters: Letter[], code: Breach['code']): Limit {
+export function sidesMeet(letters: Letter[], code: LimitError['code']): Limit {
   return (lengths) => {
     const sides = letters.flatMap((letter) => {
       const length = lengths[letter];

@@ -2,17 +2,21 @@
 import type { ShapeId } from '@/constants/shape-drawings';
 import { type Amount, PI } from '@/lib/engine/arithmetic';
 import type { Dimension, Lengths, Letter } from './dimensions';
+import { type CrossCheck, crossCheckTrapezoid, crossCheckTriangle } from './disagreements';
+import { heronArea } from './heron';
 import { heightWithin, type Limit, sidesMeet, TAPE_TOLERANCE } from './limits';
 
-export type QuantityId =
-  | 'area'
-  | 'perimeter'
-  | 'circumference'
-  | 'hypotenuse'
-  | 'diagonal'
-  | 'volume'
-  | 'surface'
-  | 'lateral';
+export const QUANTITY_IDS = [
+  'area',
+  'perimeter',
+  'circumference',
+  'hypotenuse',
+  'diagonal',
+  'volume',
+  'surface',
+  'lateral',
+] as const;
+export type QuantityId = (typeof QUANTITY_IDS)[number];
 
 export type Formula = {
   /** A formula too long for one line goes by its name. */
@@ -34,9 +38,7 @@ type Shape = {
   dimensions: Dimension[];
   quantities: [Quantity, ...Quantity[]];
   limits?: Limit[];
-  opensOn?: QuantityId;
-  /** The shape whose form this one opens, where that is not its own. */
-  figureId?: ShapeId;
+  crossCheck?: CrossCheck;
 };
 
 /** The types let `compute` read only the lengths that it says it needs. */
@@ -48,19 +50,18 @@ function formula<Needed extends Letter>(
   return { written, needs, compute };
 }
 
-const HERON = formula({ name: 'heron' }, ['a', 'b', 'c'], ({ a, b, c }) => {
-  // Taking the side from the longer of the other two first keeps the width of a thin sliver.
-  const slack = (side: Amount, one: Amount, other: Amount): Amount =>
-    one.greaterThan(other) ? one.minus(side).plus(other) : other.minus(side).plus(one);
-  const slacks = slack(a, b, c)
-    .times(slack(b, a, c))
-    .times(slack(c, a, b));
-  return a.plus(b).plus(c).times(slacks).sqrt().div(4);
-});
-const PYTHAGORAS = formula('√(a² + b²)', ['a', 'b'], ({ a, b }) => a.pow(2).plus(b.pow(2)).sqrt());
+const hypotenuse = (a: Amount, b: Amount): Amount => a.pow(2).plus(b.pow(2)).sqrt();
+
+const HERON = formula({ name: 'heron' }, ['a', 'b', 'c'], ({ a, b, c }) => heronArea(a, b, c));
+const PYTHAGORAS = formula('√(a² + b²)', ['a', 'b'], ({ a, b }) => hypotenuse(a, b));
 const FOUR_SIDES = formula('4a', ['a'], ({ a }) => a.times(4));
 const TWO_PAIRS = formula('2(a + b)', ['a', 'b'], ({ a, b }) => a.plus(b).times(2));
 const SIDE_BY_HEIGHT = formula('a · h', ['a', 'h'], ({ a, h }) => a.times(h));
+
+const LEGS: Dimension[] = [
+  ['a', 'leg'],
+  ['b', 'leg'],
+];
 
 const TRIANGLE: Shape = {
   dimensions: [
@@ -82,13 +83,7 @@ const TRIANGLE: Shape = {
     {
       id: 'hypotenuse',
       formula: PYTHAGORAS,
-      figure: {
-        id: 'right-triangle',
-        dimensions: [
-          ['a', 'leg'],
-          ['b', 'leg'],
-        ],
-      },
+      figure: { id: 'right-triangle', dimensions: LEGS },
     },
   ],
   limits: [
@@ -96,6 +91,7 @@ const TRIANGLE: Shape = {
     heightWithin('a', TAPE_TOLERANCE),
     heightWithin('c', TAPE_TOLERANCE),
   ],
+  crossCheck: crossCheckTriangle,
 };
 
 export const SHAPES: Record<ShapeId, Shape> = {
@@ -107,7 +103,19 @@ export const SHAPES: Record<ShapeId, Shape> = {
     ],
   },
   triangle: TRIANGLE,
-  'right-triangle': { ...TRIANGLE, figureId: 'triangle', opensOn: 'hypotenuse' },
+  'right-triangle': {
+    dimensions: LEGS,
+    quantities: [
+      { id: 'hypotenuse', formula: PYTHAGORAS },
+      { id: 'area', formula: formula('a · b / 2', ['a', 'b'], ({ a, b }) => a.times(b).div(2)) },
+      {
+        id: 'perimeter',
+        formula: formula('a + b + √(a² + b²)', ['a', 'b'], ({ a, b }) =>
+          a.plus(b).plus(hypotenuse(a, b)),
+        ),
+      },
+    ],
+  },
   square: {
     dimensions: [['a', 'side']],
     quantities: [
@@ -177,6 +185,7 @@ export const SHAPES: Record<ShapeId, Shape> = {
       heightWithin('b', TAPE_TOLERANCE),
       heightWithin('d', TAPE_TOLERANCE),
     ],
+    crossCheck: crossCheckTrapezoid,
   },
   cylinder: {
     dimensions: [
@@ -202,8 +211,8 @@ export const SHAPES: Record<ShapeId, Shape> = {
   },
 };
 
-/** The quantity with this id, or else the one that the shape opens on. */
+/** The quantity with this id, or else the shape's first. */
 export function quantityOf(shapeId: ShapeId, id?: QuantityId): Quantity {
-  const { quantities, opensOn } = SHAPES[shapeId];
-  return quantities.find((quantity) => quantity.id === (id ?? opensOn)) ?? quantities[0];
+  const { quantities } = SHAPES[shapeId];
+  return quantities.find((quantity) => quantity.id === id) ?? quantities[0];
 }

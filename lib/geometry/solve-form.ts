@@ -1,14 +1,15 @@
-/** From the text in a Shape Form's fields to its result, or to a problem for each field at fault. */
+/** From the text in a Shape Form's fields to its result, or to an error for each field at fault. */
 import type { ShapeId } from '@/constants/shape-drawings';
 import { type Amount, isInRange } from '@/lib/engine/arithmetic';
-import { type NumberError, type ParsedNumber, parseNumberText } from '@/lib/numbers/parse-number';
+import { type NumberRefusal, type ParsedNumber, parseNumberText } from '@/lib/numbers/parse-number';
 import type { Language } from '@/lib/settings';
-import type { DimensionRole, Lengths, Letter } from './dimensions';
-import type { Breach } from './limits';
+import type { Dimension, DimensionRole, Lengths, Letter } from './dimensions';
+import type { Disagreement } from './disagreements';
+import type { LimitError } from './limits';
 import { type Formula, type Quantity, SHAPES } from './shapes';
 
 export type FieldTexts = Partial<Record<Letter, string>>;
-type FieldError = { code: NumberError | 'notPositive' | 'tooLarge' | 'tooSmall' } | Breach;
+type FieldError = NumberRefusal | LimitError | { code: 'notPositive' | 'tooLarge' | 'tooSmall' };
 
 export type FormField = {
   letter: Letter;
@@ -19,22 +20,29 @@ export type FormField = {
   reading: ParsedNumber | null;
   error: FieldError | null;
 };
-type SolvedForm = { fields: FormField[]; formula: Formula; result: Amount | null };
+export type SolvedForm = {
+  fields: FormField[];
+  formula: Formula;
+  result: Amount | null;
+  disagreement?: Disagreement | null;
+};
 
 const MAX_DIMENSION = 1e9;
 
 function parseDimension(text: string, language: Language): Pick<FormField, 'reading' | 'error'> {
   const reading = parseNumberText(text, language);
-  if (!reading.ok) {
-    return {
-      reading: null,
-      error: reading.error === 'empty' ? null : { code: reading.error },
-    };
-  }
+  if (!reading.ok) return { reading: null, error: reading.error === 'empty' ? null : reading };
   if (!reading.amount.greaterThan(0)) return { reading: null, error: { code: 'notPositive' } };
   if (reading.amount.greaterThan(MAX_DIMENSION))
     return { reading: null, error: { code: 'tooLarge' } };
   return { reading, error: null };
+}
+
+/** Needed ones come first, since the keyboard hides the last. Typing never changes the order. */
+function orderedDimensions(shapeId: ShapeId, { figure, formula }: Quantity): Dimension[] {
+  const { dimensions } = figure ?? SHAPES[shapeId];
+  const needed = dimensions.filter(([letter]) => formula.needs.includes(letter));
+  return [...needed, ...dimensions.filter((dimension) => !needed.includes(dimension))];
 }
 
 export function solveForm(
@@ -43,23 +51,23 @@ export function solveForm(
   texts: FieldTexts,
   language: Language,
 ): SolvedForm {
-  const shape = SHAPES[shapeId];
+  const { limits = [], crossCheck } = SHAPES[shapeId];
   const formula = quantity.withHeight && texts.h?.trim() ? quantity.withHeight : quantity.formula;
   const known: Partial<Lengths> = {};
-  const fields = (quantity.figure ?? shape).dimensions.map(([letter, role]): FormField => {
+  const fields = orderedDimensions(shapeId, quantity).map(([letter, role]): FormField => {
     const text = texts[letter] ?? '';
     const { reading, error } = parseDimension(text, language);
     known[letter] = reading?.amount;
     return { letter, role, text, optional: !formula.needs.includes(letter), reading, error };
   });
 
-  function blame(letter: Letter, error: FieldError): void {
+  function addError(letter: Letter, error: FieldError): void {
     for (const field of fields) if (field.letter === letter) field.error ??= error;
   }
 
-  for (const limit of shape.limits ?? []) {
-    const breach = limit(known);
-    if (breach) blame(breach.letter, breach);
+  for (const limit of limits) {
+    const error = limit(known);
+    if (error) addError(error.letter, error);
   }
   if (fields.some((field) => field.error || (!field.optional && !field.reading))) {
     return { fields, formula, result: null };
@@ -68,10 +76,11 @@ export function solveForm(
   // Every length that the formula needs is known by now.
   const lengths = known as Lengths;
   const result = formula.compute(lengths);
-  if (isInRange(result)) return { fields, formula, result };
+  if (isInRange(result))
+    return { fields, formula, result, disagreement: crossCheck?.(known, quantity.id === 'area') };
   const shortest = formula.needs.reduce((one, other) =>
     lengths[other].lessThan(lengths[one]) ? other : one,
   );
-  blame(shortest, { code: 'tooSmall' });
+  addError(shortest, { code: 'tooSmall' });
   return { fields, formula, result: null };
 }

@@ -1,5 +1,5 @@
 /** The Key Editor's draft. It holds every type's fields, so trying another type loses nothing. */
-import type { ColorIndex } from '@/constants/key-colors';
+import { type ColorIndex, NEUTRAL } from '@/constants/key-colors';
 import { localize } from '@/lib/numbers/localize';
 import { type NumberReading, parseNumberText } from '@/lib/numbers/parse-number';
 import type { Language } from '@/lib/settings';
@@ -54,9 +54,9 @@ export function validateDraft(
         if (value.ok)
           return isLabelTooLong ? null : { type: 'number', value: value.written, label };
         const isBlank = value.error === 'empty' && label === null;
-        const isOnlyRecolored =
-          original.type === 'empty' && isBlank && draft.colorIndex !== original.colorIndex;
-        return isOnlyRecolored ? { type: 'empty' } : null;
+        // An Empty key opens as a blank Number, and may have been opened only for its colour.
+        const hasColor = draft.colorIndex !== NEUTRAL || original.colorIndex !== NEUTRAL;
+        return original.type === 'empty' && isBlank && hasColor ? { type: 'empty' } : null;
       }
     }
   }

@@ -1,8 +1,9 @@
 /** What is written on a key, and what a screen reader calls it. */
 import { KEY_COLORS } from '@/constants/key-colors';
-import { toAmount } from '@/lib/engine/arithmetic';
+import { type Amount, toAmount } from '@/lib/engine/arithmetic';
 import { OPERATOR_SIGNS } from '@/lib/engine/expression';
 import { MINUS } from '@/lib/engine/format';
+import { fitNumber } from '@/lib/layout/fit-number';
 import { formatLocalAmount, localize } from '@/lib/numbers/localize';
 import type { Language } from '@/lib/settings';
 import type { Translate } from '@/lib/translate';
@@ -11,7 +12,12 @@ import { cellAt, type KeyGrid } from './grid';
 import type { Placement } from './placements';
 import { OPERATION_SIGNS, type ProgKey } from './prog-keys';
 
-type Legend = { title: string; detail: string | null };
+/** A key shows a name, a number, or a name with the number under it. */
+type Legend = { name: string | null; number: string | null };
+
+export const LEGEND_MARGINS = 8;
+const MIN_TITLE_SIZE = 12;
+const MIN_DETAIL_SIZE = 10;
 
 const BASE_SIGNS = { ...OPERATOR_SIGNS, dot: '.', eq: '=', clear: 'C', sign: '±' };
 
@@ -39,42 +45,48 @@ export function placementName(
   });
 }
 
-export function progKeyLegend(key: ProgKey, language: Language): Legend {
+/** A Number key's value as it was written, with the language's separator. */
+export function keyValueText(value: string, language: Language): string {
+  return localize(value, language).replace(/^-/, MINUS);
+}
+
+/** `keyWidth` decides how many digits of a long number are shown. */
+export function progKeyLegend(key: ProgKey, language: Language, keyWidth: number): Legend {
+  const withNumber = (name: string | null, text: string, amount: Amount): Legend => {
+    const minSize = name === null ? MIN_TITLE_SIZE : MIN_DETAIL_SIZE;
+    return {
+      name,
+      number: fitNumber({ text, amount }, keyWidth - LEGEND_MARGINS, minSize, language),
+    };
+  };
   switch (key.type) {
     case 'empty':
-      return { title: '+', detail: null };
+      return { name: '+', number: null };
     case 'function':
-      return { title: OPERATION_SIGNS[key.op], detail: null };
-    case 'mem':
-      return {
-        title: 'MEM',
-        detail: key.memValue && formatLocalAmount(toAmount(key.memValue), language),
-      };
-    case 'number': {
-      const value = localize(key.value, language).replace(/^-/, MINUS);
-      return key.label === null
-        ? { title: value, detail: null }
-        : { title: key.label, detail: value };
+      return { name: OPERATION_SIGNS[key.op], number: null };
+    case 'mem': {
+      if (key.memValue === null) return { name: 'MEM', number: null };
+      const amount = toAmount(key.memValue);
+      return withNumber('MEM', formatLocalAmount(amount, language), amount);
     }
+    case 'number':
+      return withNumber(key.label, keyValueText(key.value, language), toAmount(key.value));
   }
 }
 
-function spokenContent(key: ProgKey, language: Language, t: Translate): (string | null)[] {
-  const { title, detail } = progKeyLegend(key, language);
+function spokenContent(key: ProgKey, { name, number }: Legend, t: Translate): (string | null)[] {
   switch (key.type) {
     case 'empty':
       return [t('keyType.empty')];
     case 'function':
       // Voice control finds a key by the letters on it.
-      return [t(`operation.${key.op}`), /[xπ]/.test(title) ? title : null];
-    case 'mem':
-      return [title, detail ?? t('key.memoryEmpty')];
-    case 'number':
-      return [title, detail];
+      return [t(`operation.${key.op}`), /[xπ]/.test(OPERATION_SIGNS[key.op]) ? name : null];
+    default:
+      return [name, number ?? t('hint.emptyMemory')];
   }
 }
 
-export function progKeyName(key: ProgKey, language: Language, t: Translate): string {
-  const parts = [t('key.numbered', { number: key.slot + 1 }), ...spokenContent(key, language, t)];
+export function progKeyName(key: ProgKey, legend: Legend, t: Translate): string {
+  const parts = [t('key.numbered', { number: key.slot + 1 }), ...spokenContent(key, legend, t)];
   return parts.filter(Boolean).join(', ');
 }

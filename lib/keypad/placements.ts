@@ -36,3 +36,17 @@ export function recolor(
 export function inGridOrder(placements: Placement[]): Placement[] {
   return [...placements].sort((first, second) => first.position - second.position);
 }
+
+/** Makes the changes from `before` to `after` in `placements`, which may have been read since. */
+export function mergePlacements(
+  placements: Placement[],
+  before: Placement[],
+  after: Placement[],
+): Placement[] {
+  // Copying a changed position over could put two keys in one place. A swap cannot.
+  return after.reduce((merged, { keyId, position, colorIndex }) => {
+    const old = before.find((placement) => placement.keyId === keyId);
+    const moved = position === old?.position ? merged : swapInto(merged, keyId, position);
+    return colorIndex === old?.colorIndex ? moved : recolor(moved, keyId, colorIndex);
+  }, placements);
+}

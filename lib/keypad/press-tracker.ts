@@ -12,7 +12,8 @@ export type PressFeedback = { keyDown: () => void; keyHeld: () => void };
 export type PressTracker = {
   down: (target: PressTarget) => void;
   release: (target: PressTarget) => void;
-  cancel: (target: PressTarget) => void;
+  /** Without a target, cancels whichever key is down. */
+  cancel: (target?: PressTarget) => void;
   /** A whole press with no finger: a screen reader's, or a hardware key's. */
   activate: (target: PressTarget) => void;
   hold: (target: PressTarget) => void;
@@ -51,7 +52,7 @@ export function createPressTracker(feedback: PressFeedback): PressTracker {
       if (waiting === target) takeWaiting()?.onPress();
     },
     cancel(target) {
-      if (waiting === target) takeWaiting();
+      if (!target || waiting === target) takeWaiting();
     },
     activate(target) {
       takeWaiting()?.onPress();

@@ -1,11 +1,11 @@
 /** The eight programmable keys: what they can hold and what a tap on one sends. */
 import { type ColorIndex, NEUTRAL } from '@/constants/key-colors';
 import { type Amount, PI, toAmount } from '@/lib/engine/arithmetic';
-import { type Command, valueCommand } from '@/lib/engine/calculation';
+import { BINARY_OPERATORS, type Command, valueCommand } from '@/lib/engine/calculation';
 import { OPERATOR_SIGNS } from '@/lib/engine/expression';
 
 export const KEY_TYPES = ['empty', 'number', 'function', 'mem'] as const;
-export const OPERATIONS = ['add', 'sub', 'mul', 'div', 'sqrt', 'square', 'percent', 'pi'] as const;
+export const OPERATIONS = [...BINARY_OPERATORS, 'sqrt', 'square', 'percent', 'pi'] as const;
 
 export type KeyType = (typeof KEY_TYPES)[number];
 export type Operation = (typeof OPERATIONS)[number];
@@ -54,7 +54,11 @@ export function progKeyCommand(key: ProgKey): Command | null {
     case 'empty':
       return null;
     case 'number':
-      return valueCommand(toAmount(key.value), 'given', key.label);
+      return valueCommand(
+        toAmount(key.value),
+        'given',
+        key.label === null ? undefined : { label: key.label },
+      );
     case 'function':
       return operationCommand(key.op);
     case 'mem':

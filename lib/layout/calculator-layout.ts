@@ -3,7 +3,7 @@
  * alone, so nothing that the display shows can move a key.
  */
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/constants/tokens';
-import { BASE_ROWS, type KeyGrid, KEYS_PER_ROW, PROG_ROWS } from '@/lib/keypad/grid';
+import { BASE_ROWS, gridExtent, type KeyGrid, KEYS_PER_ROW, PROG_ROWS } from '@/lib/keypad/grid';
 
 export type Size = { width: number; height: number };
 
@@ -22,6 +22,7 @@ const MIN_DISPLAY_HEIGHT = 130;
 const MIN_KEY_HEIGHT = 40;
 const DISPLAY_SHARE = 0.32;
 const BASE_TO_PROG_HEIGHT = 1.28;
+const MAX_EDITOR_SCALE = 1.4;
 const MAX_PORTRAIT_HEIGHT = 1000;
 const MAX_LANDSCAPE_SIZE: Size = { width: 1040, height: 600 };
 /** Any narrower, and eight keys side by side would be too thin for a thumb. */
@@ -79,13 +80,28 @@ export function getCalculatorLayout(screen: Size, mirrored: boolean): Calculator
   };
 }
 
-/** The calculator's base grid, made lower where `height` needs it. */
-export function shrinkGrid(grid: KeyGrid, height: number): KeyGrid {
-  const rowHeight = Math.max(
-    MIN_KEY_HEIGHT + grid.gap,
-    Math.min(grid.rowHeight, height / grid.rows),
-  );
-  return { ...grid, rowHeight };
+type Grids = Pick<CalculatorLayout, 'progGrid' | 'baseGrid'>;
+
+/** The calculator's keys, made higher or lower to fill what the Layout Editor's hints leave. */
+export function getEditorGrids(
+  { twoPanes, progGrid, baseGrid }: CalculatorLayout,
+  height: number,
+  hintsHeight: number,
+): Grids {
+  const scaled = (grid: KeyGrid, scale: number): KeyGrid => ({
+    ...grid,
+    rowHeight: Math.max(
+      MIN_KEY_HEIGHT + grid.gap,
+      grid.rowHeight * Math.min(scale, MAX_EDITOR_SCALE),
+    ),
+  });
+  const progHeight = gridExtent(progGrid).height;
+  const baseHeight = gridExtent(baseGrid).height;
+  const underHints = (height - hintsHeight) / (twoPanes ? progHeight : progHeight + baseHeight);
+  return {
+    progGrid: scaled(progGrid, underHints),
+    baseGrid: scaled(baseGrid, twoPanes ? height / baseHeight : underHints),
+  };
 }
 
 /** The width of a tile with its gap. Unless all fit, the edge cuts one, to show that more follow. */

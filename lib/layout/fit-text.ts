@@ -16,19 +16,27 @@ const WIDEST_EM = 1.25;
 /** Some text engines round each advance to a whole pixel. */
 const ROUNDING_PER_CHARACTER = 0.5;
 
-export function widthInEms(text: string): number {
-  return [...text].reduce(
-    (sum, character) => sum + (EM_WIDTHS.find(([set]) => set.test(character))?.[1] ?? WIDEST_EM),
-    0,
-  );
+const knownWidths = new Map<string, number>();
+
+function widthInEms(text: string): number {
+  let ems = 0;
+  for (const character of text) {
+    const width =
+      knownWidths.get(character) ??
+      EM_WIDTHS.find(([set]) => set.test(character))?.[1] ??
+      WIDEST_EM;
+    knownWidths.set(character, width);
+    ems += width;
+  }
+  return ems;
 }
 
-export function fitFontSize(
-  text: string,
-  width: number,
-  maxSize: number,
-  minSize: number = 1,
-): number {
+/** The most that a text takes at a font size. */
+export function textWidth(text: string, size: number): number {
+  return widthInEms(text) * size + text.length * ROUNDING_PER_CHARACTER;
+}
+
+export function fitFontSize(text: string, width: number, maxSize: number): number {
   const fitting = Math.floor((width - text.length * ROUNDING_PER_CHARACTER) / widthInEms(text));
-  return Math.max(minSize, Math.min(maxSize, fitting));
+  return Math.max(1, Math.min(maxSize, fitting));
 }

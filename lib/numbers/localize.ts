@@ -1,7 +1,6 @@
-/** Puts the engine's numerals, which always use a point, into the user's language. */
+/** Puts the engine's numbers, which always use a point, into the user's language. */
 import type { Amount } from '@/lib/engine/arithmetic';
-import type { Piece } from '@/lib/engine/expression';
-import { formatAmount, GROUP_GAP, MINUS } from '@/lib/engine/format';
+import { equalitySign, formatAmount, GROUP_GAP, MINUS } from '@/lib/engine/format';
 import type { Language } from '@/lib/settings';
 import { decimalSeparator } from '@/lib/translate';
 
@@ -14,11 +13,12 @@ export function formatLocalAmount(amount: Amount, language: Language): string {
   return localize(formatAmount(amount), language);
 }
 
-export function localizePiece(piece: Piece, language: Language): string {
-  return typeof piece === 'string' ? localize(piece, language) : piece.label;
+/** `= 12.6`, or `≈ 0.333333333333` where twelve digits are not all of it. */
+export function formatLocalTotal(amount: Amount, language: Language): string {
+  return `${equalitySign(amount)} ${formatLocalAmount(amount, language)}`;
 }
 
-/** A numeral as a field, a spreadsheet or a banking app takes it: ungrouped, with an ASCII minus. */
+/** A number as a field, a spreadsheet or a banking app takes it: ungrouped, with an ASCII minus. */
 export function toPlainNumber(text: string, language: Language): string {
   const bare = text.replaceAll(GROUP_GAP, '').replace(MINUS, '-').replace(/\.$/, '');
   return localize(bare, language);

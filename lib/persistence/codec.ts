@@ -9,6 +9,4 @@ export type Codec<T> = {
   encode: (value: T) => unknown;
   /** Takes any JSON, keeps what is good in it, and fills in the rest from `fallback`. */
   decode: (json: unknown, fallback: T, parser: LenientParser) => T;
-  /** Lays what the user changed from `assumed` to `current` over what turned out to be `stored`. */
-  merge: (versions: { stored: T; assumed: T; current: T }) => T;
 };

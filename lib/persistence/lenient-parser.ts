@@ -24,6 +24,11 @@ export class LenientParser {
     return parsed.success ? parsed.output : this.lost(fallback);
   }
 
+  /** A field that may be missing. A damaged one counts as missing. */
+  optional<T>(schema: v.GenericSchema<unknown, T>, input: unknown): T | undefined {
+    return input === undefined ? undefined : this.field(schema, input, undefined);
+  }
+
   record(input: unknown): JsonObject {
     return this.field(v.record(v.string(), v.unknown()), input, {});
   }

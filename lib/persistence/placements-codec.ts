@@ -1,4 +1,4 @@
-import { type Placement, recolor, swapInto } from '@/lib/keypad/placements';
+import type { Placement } from '@/lib/keypad/placements';
 import type { Codec } from './codec';
 import { FIELD } from './field-schemas';
 import type { JsonObject } from './lenient-parser';
@@ -26,12 +26,4 @@ export const placementsCodec: Codec<Placement[]> = {
       colorIndex,
     }));
   },
-
-  // Copying a changed position over could put two keys in one place. A swap cannot.
-  merge: ({ stored, assumed, current }) =>
-    current.reduce((merged, { keyId, position, colorIndex }) => {
-      const before = assumed.find((placement) => placement.keyId === keyId);
-      const moved = position === before?.position ? merged : swapInto(merged, keyId, position);
-      return colorIndex === before?.colorIndex ? moved : recolor(moved, keyId, colorIndex);
-    }, stored),
 };

@@ -52,11 +52,4 @@ export const progKeysCodec: Codec<ProgKey[]> = {
       return { slot, colorIndex, ...contentOf(record, parser) };
     });
   },
-
-  merge({ stored, assumed, current }) {
-    const asText = (key: ProgKey): string => JSON.stringify(toRecord(key));
-    const untouched = assumed.map(asText);
-    const changed = current.filter((key) => !untouched.includes(asText(key)));
-    return stored.map((key) => changed.find(({ slot }) => slot === key.slot) ?? key);
-  },
 };

@@ -1,7 +1,6 @@
 import type { Settings } from '@/lib/settings';
 import type { Codec } from './codec';
 import { FIELD } from './field-schemas';
-import type { JsonObject } from './lenient-parser';
 
 export const settingsCodec: Codec<Settings> = {
   storageKey: 'settings',
@@ -18,11 +17,5 @@ export const settingsCodec: Codec<Settings> = {
       haptics: parser.field(FIELD.flag, record.haptics, fallback.haptics),
       language: parser.field(FIELD.language, record.language, fallback.language),
     };
-  },
-
-  merge({ stored, assumed, current }) {
-    const before: JsonObject = assumed;
-    const changed = Object.entries(current).filter(([name, value]) => value !== before[name]);
-    return { ...stored, ...Object.fromEntries(changed) };
   },
 };

@@ -1,43 +1,56 @@
-/** The changes that screens make to the state. */
+/** The changes that the keypad, the editors and Settings make to the state. */
 import { NEUTRAL } from '@/constants/key-colors';
 import type { Command } from '@/lib/engine/calculation';
-import { DEFAULT_PLACEMENTS, type Placement } from '@/lib/keypad/placements';
+import type { SentShape } from '@/lib/geometry/sent-shape';
+import { DEFAULT_PLACEMENTS, mergePlacements, type Placement } from '@/lib/keypad/placements';
 import { type ProgKey, progKeyCommand } from '@/lib/keypad/prog-keys';
 import type { Settings } from '@/lib/settings';
 import { applyCommand } from './apply-command';
-import type { AppStore, Overlay } from './state';
+import type { AppState, AppStore, KeyHint, Overlay } from './state';
 
 export type PressOutcome = 'sent' | 'emptyMemory' | 'openedEditor';
 
 export type Actions = {
-  /** Returns false when the calculation is too long to take the command. */
+  /** Returns whether the calculation changed. */
   send: (command: Command) => boolean;
-  undo: () => void;
   pressProgKey: (slot: number) => PressOutcome;
   editProgKey: (slot: number) => void;
   saveProgKey: (key: ProgKey) => void;
-  savePlacements: (placements: Placement[]) => void;
+  restoreProgKey: (key: ProgKey) => void;
+  savePlacements: (before: Placement[], after: Placement[]) => void;
   resetKeypad: () => void;
   changeSettings: (change: Partial<Settings>) => void;
-  clearRecentResults: () => void;
+  rememberShape: (shape: SentShape) => void;
   openOverlay: (overlay: Overlay) => void;
   closeOverlay: () => void;
+  setKeyHint: (hint: KeyHint | null) => void;
   dismissMessage: () => void;
-  dismissStorageNotice: () => void;
+  dismissNotice: (notice: 'limitNotice' | 'storageNotice') => void;
 };
 
+function withKey({ progKeys }: AppState, saved: ProgKey): Partial<AppState> {
+  return {
+    progKeys: progKeys.map((key) => (key.slot === saved.slot ? saved : key)),
+    message: null,
+  };
+}
+
+function saveKey(state: AppState, saved: ProgKey): Partial<AppState> {
+  const previous = state.progKeys[saved.slot];
+  const losesContent = previous && previous.type !== 'empty' && previous.type !== saved.type;
+  const code = saved.type === 'empty' ? 'keyCleared' : 'keyChanged';
+  return { ...withKey(state, saved), ...(losesContent && { message: { code, previous } }) };
+}
+
 export function createActions({ getState, setState }: AppStore): Actions {
+  const openOverlay = (overlay: Overlay): void =>
+    setState({ overlay, clipboardMenuOpen: false, message: null });
+  const editProgKey = (slot: number): void => openOverlay({ kind: 'keyEditor', slot });
+
   function send(command: Command): boolean {
-    const change = applyCommand(getState(), command);
-    setState(change ?? { message: { code: 'calculationFull' } });
-    return change !== null;
-  }
-
-  const openOverlay = (overlay: Overlay): void => setState({ overlay, clipboardMenuOpen: false });
-
-  function editProgKey(slot: number): void {
-    const progKey = getState().progKeys[slot];
-    if (progKey) openOverlay({ kind: 'keyEditor', progKey });
+    const { calculation } = getState();
+    setState((state) => applyCommand(state, command));
+    return getState().calculation !== calculation;
   }
 
   function pressProgKey(slot: number): PressOutcome {
@@ -56,16 +69,12 @@ export function createActions({ getState, setState }: AppStore): Actions {
     send,
     pressProgKey,
     editProgKey,
-    undo: () =>
-      setState(({ undoable, calculation }) => ({
-        calculation: undoable ?? calculation,
-        undoable: null,
+    saveProgKey: (key) => setState((state) => saveKey(state, key)),
+    restoreProgKey: (key) => setState((state) => withKey(state, key)),
+    savePlacements: (before, after) =>
+      setState(({ basePlacements }) => ({
+        basePlacements: mergePlacements(basePlacements, before, after),
       })),
-    saveProgKey: (saved) =>
-      setState(({ progKeys }) => ({
-        progKeys: progKeys.map((key) => (key.slot === saved.slot ? saved : key)),
-      })),
-    savePlacements: (basePlacements) => setState({ basePlacements }),
     resetKeypad: () =>
       setState(({ progKeys }) => ({
         basePlacements: DEFAULT_PLACEMENTS,
@@ -73,10 +82,12 @@ export function createActions({ getState, setState }: AppStore): Actions {
       })),
     changeSettings: (change) =>
       setState(({ settings }) => ({ settings: { ...settings, ...change } })),
-    clearRecentResults: () => setState({ recentResults: [] }),
+    rememberShape: (shape) =>
+      setState(({ lastShapes }) => ({ lastShapes: { ...lastShapes, [shape.shapeId]: shape } })),
     openOverlay,
-    closeOverlay: () => setState({ overlay: null }),
+    closeOverlay: () => setState({ overlay: null, message: null }),
+    setKeyHint: (keyHint) => setState({ keyHint }),
     dismissMessage: () => setState({ message: null }),
-    dismissStorageNotice: () => setState({ storageNotice: false }),
+    dismissNotice: (notice) => setState({ [notice]: false }),
   };
 }

@@ -1,49 +1,58 @@
-/** All that one command changes, as one update: the calculation, Undo, MEM and recent results. */
+/** All that one key changes, as one update: the calculation, Undo, MEM, recent results and hints. */
 import { advance } from '@/lib/engine/advance';
-import {
-  type Calculation,
-  type Command,
-  type Finished,
-  isCleared,
-  MAX_OPERANDS,
-  operandCount,
-} from '@/lib/engine/calculation';
-import { fillMemories } from '@/lib/keypad/prog-keys';
-import { lineFor, withNewest } from '@/lib/recent-results';
+import { type Calculation, type Command, lastValid, openStep } from '@/lib/engine/calculation';
+import { whyIgnored } from '@/lib/engine/ignored-keys';
+import { isTyped } from '@/lib/engine/operand';
+import { OPERATION_SIGNS } from '@/lib/keypad/prog-keys';
+import { keepForUndo, show, wipe } from './calculation-updates';
 import type { AppState } from './state';
 
-function undoableAfter(state: AppState, command: Command, next: Calculation): Calculation | null {
-  const { calculation, undoable } = state;
-  if (calculation.phase === 'failed') return next === calculation ? null : calculation.before;
-  if (command.type !== 'clear') return null;
-  const isUnfinished = calculation.phase === 'draft' && !isCleared(calculation);
-  return undoable ?? (isUnfinished ? calculation : null);
+function discardsOpenNumber(calculation: Calculation, { type }: Command): boolean {
+  const open = openStep(calculation);
+  if (!open) return false;
+  if (type === 'value' || type === 'deleteNumber') return true;
+  return !isTyped(open.operand) && (type === 'digit' || type === 'point' || type === 'back');
 }
 
-function listed(state: AppState, finished: Finished): Partial<AppState> {
-  const line = lineFor(finished);
-  if (!line) return { correctableLine: null };
-  const corrected = finished.draft.reopened ? state.correctableLine : null;
-  const others = state.recentResults.filter((other) => other !== corrected);
-  return { correctableLine: line, recentResults: withNewest([line], others) };
+function updateUndo(state: AppState, command: Command, next: Calculation): Partial<AppState> {
+  const { calculation, undo } = state;
+  const before = lastValid(calculation);
+  if (next.phase === 'failed') return keepForUndo(before);
+  if (next.phase === 'finished') return { undo: null };
+  const clearsWork =
+    command.type === 'clear' && before.phase === 'draft' && before.steps.length > 0;
+  if (calculation.phase === 'failed' || (clearsWork && before.steps.length > 1))
+    return wipe(state, before);
+  // One number is less of a loss than the whole calculation that Undo may be holding.
+  if (clearsWork || discardsOpenNumber(before, command))
+    return undo?.isWiped ? {} : keepForUndo(before);
+  const beginsFurtherNumber = next.steps.length > Math.max(1, before.steps.length);
+  return beginsFurtherNumber ? { undo: null } : {};
 }
 
-export function applyCommand(state: AppState, command: Command): Partial<AppState> | null {
-  const calculation = advance(state.calculation, command);
-  // Refusing the operator instead would let the next digits run on into the last operand.
-  if (calculation.phase === 'draft' && operandCount(calculation) > MAX_OPERANDS) {
-    return null;
-  }
-  const change: Partial<AppState> = {
-    calculation,
-    undoable: undoableAfter(state, command, calculation),
-    clipboardMenuOpen: false,
-    message: null,
-  };
-  if (calculation.phase !== 'finished') return change;
+function explainIgnored(calculation: Calculation, command: Command): Partial<AppState> {
+  const code = whyIgnored(calculation, command);
+  if (!code) return {};
+  if (code === 'calculationFull') return { limitNotice: true };
   return {
-    ...change,
-    progKeys: fillMemories(state.progKeys, calculation.result.amount),
-    ...(calculation !== state.calculation && listed(state, calculation)),
+    keyHint: {
+      code,
+      sign: command.type === 'function' ? OPERATION_SIGNS[command.name] : undefined,
+    },
+  };
+}
+
+export function applyCommand(state: AppState, command: Command): Partial<AppState> {
+  const { calculation, message, limitNotice } = state;
+  const next = advance(calculation, command);
+  return {
+    clipboardMenuOpen: false,
+    // A message with a way back to a lost key outlasts a stray press.
+    message: message && 'previous' in message ? message : null,
+    limitNotice: limitNotice && command.type !== 'clear',
+    ...(next.phase === 'failed' ? { calculation: next } : show(state, next)),
+    ...(next === calculation
+      ? explainIgnored(calculation, command)
+      : updateUndo(state, command, next)),
   };
 }

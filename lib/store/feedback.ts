@@ -3,7 +3,7 @@ import type { Device } from '@/lib/device/device';
 import type { PressFeedback } from '@/lib/keypad/press-tracker';
 import type { AppStore } from './state';
 
-export type Feedback = PressFeedback & { prepare: () => void };
+export type Feedback = PressFeedback & { loadSound: () => void; releaseSound: () => void };
 
 export function createFeedback(store: AppStore, { sound, haptics }: Device): Feedback {
   function give(setting: 'sound' | 'haptics', effect: () => Promise<unknown>): void {
@@ -12,7 +12,8 @@ export function createFeedback(store: AppStore, { sound, haptics }: Device): Fee
   }
 
   return {
-    prepare: () => give('sound', sound.load),
+    loadSound: () => give('sound', sound.load),
+    releaseSound: () => void sound.release().catch(() => {}),
     keyDown() {
       give('haptics', haptics.keyDown);
       give('sound', sound.click);

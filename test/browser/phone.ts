@@ -38,6 +38,12 @@ export class Phone {
     await this.ready();
   }
 
+  /** The browser's own Back. Unlike `page.goBack`, it does not wait, since the app may refuse it. */
+  async back() {
+    const { entries, currentIndex } = await this.cdp.send('Page.getNavigationHistory');
+    await this.cdp.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+
   async ready() {
     await this.page.getByRole('button').first().waitFor();
     await this.page.evaluate(() => document.fonts.ready);
@@ -70,7 +76,14 @@ export class Phone {
     for (const testId of testIds) await this.get(testId).tap();
   }
 
+  /** Waits until no touch could be taken for the second half of a double tap. */
+  async pause() {
+    await this.get('double-tap-shield').waitFor({ state: 'detached' });
+  }
+
   async press(script) {
+    await this.get('key-eq').waitFor();
+    await this.pause();
     for (const testId of keyTestIds(script)) {
       await this.get(testId).waitFor();
       await this.touchAt(await this.centre(testId));
@@ -78,11 +91,19 @@ export class Phone {
   }
 
   async hold(testId) {
+    await this.pause();
     await this.touchAt(await this.centre(testId), HOLD_MS);
   }
 
   async fill(fields) {
     for (const [testId, text] of Object.entries(fields)) await this.get(testId).fill(text);
+  }
+
+  /** Opens a shape's form, types its dimensions in order, and sends the result. */
+  async sendShape(shapeId, lengths) {
+    await this.tap(`shape-${shapeId}`);
+    await this.page.locator('input:focus').pressSequentially(lengths.join('\n'));
+    await this.tap('form-send');
   }
 
   async slide(from, to, steps = DRAG_STEPS) {

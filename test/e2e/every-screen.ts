@@ -1,4 +1,5 @@
 import { SHAPE_IDS } from '@/constants/shape-drawings';
+import formatTwo from '../fixtures/format-2.json';
 import { numberKey, storedResults, storedSettings, tilersKeys } from '../stored-data';
 
 const LONGEST_NUMBER = '-0.00000000123456789012345';
@@ -10,7 +11,8 @@ export async function visitEveryScreen(phone, settings, inspect) {
   await phone.open({
     progKeys,
     settings: storedSettings(settings),
-    recentResults: storedResults(8),
+    recentResults: [...formatTwo.recentResults, ...storedResults(4)],
+    calculation: formatTwo.calculation,
     calcEntry: '?',
   });
   const visit = async (name, ...taps) => {
@@ -20,13 +22,31 @@ export async function visitEveryScreen(phone, settings, inspect) {
 
   await phone.get('notice-ok').tap({ trial: true });
   await visit('notice');
-  await visit('longest result', 'notice-ok', 'key-d1', 'key-mul', 'prog-2');
+  await visit('long calculation', 'notice-ok');
+  await visit('tape', 'open-tape', 'tape-copy-lines');
+  await visit('tape number', 'tape-number-6');
+  await visit('tape shape', 'tape-cancel', 'tape-number-1');
+  await visit(
+    'round and undo',
+    'tape-cancel',
+    'back',
+    'key-eq',
+    'open-tape',
+    'tape-number-8',
+    'tape-remove',
+    'back',
+  );
+  await visit('longest result', 'key-d1', 'key-mul', 'prog-2');
   await visit('error', 'key-div', 'key-d0', 'key-eq');
   await visit('undo', 'key-d7');
   await visit('number editor', 'prog-7', 'editor-save');
   await visit('function editor', 'type-function');
   await visit('MEM editor', 'type-mem', 'colour-8');
-  await visit('recent results', 'editor-cancel', 'open-recent');
+  await phone.tap('editor-cancel');
+  await phone.hold('prog-3');
+  await visit('value chips', 'type-number', 'editor-use-memory');
+  await visit('key cleared', 'editor-clear');
+  await visit('recent results', 'restore-key', 'open-recent');
   await visit('clear question', 'recent-clear');
   await visit('no recent results', 'confirm');
   for (const shapeId of SHAPE_IDS) {
@@ -40,4 +60,5 @@ export async function visitEveryScreen(phone, settings, inspect) {
   await visit('reset question', 'reset-keypad');
   await visit('layout editor', 'question-cancel', 'rearrange');
   await visit('key colour', 'place-eq');
+  await visit('swap', 'swap-key');
 }

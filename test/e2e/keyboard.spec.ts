@@ -49,8 +49,32 @@ test('it is off under a sheet or another screen, and Escape closes a sheet witho
 test('the copy and paste shortcuts carry a number round', async ({ phone, page }) => {
   await page.keyboard.type('1234.5');
   await page.keyboard.press('ControlOrMeta+c');
-  await expect(phone.get('message')).toHaveText('Copied');
+  await expect(phone.get('message')).toHaveText('Copied 1234.5');
   await page.keyboard.type('+');
   await page.keyboard.press('ControlOrMeta+v');
   await expect(phone.get('subtotal')).toHaveText('= 2 469');
+});
+
+test('x multiplies and : divides, and a key that does nothing says so', async ({ phone, page }) => {
+  for (const [keys, line, expected] of [
+    ['100:4=', 'result', '25'],
+    ['12x3=', 'result', '36'],
+    ['2*(3+4)=', 'subtotal', 'Brackets are not supported'],
+    ['2^3=', 'subtotal', 'The ^ key is not supported'],
+  ]) {
+    await page.keyboard.type(keys);
+    await expect(phone.get(line)).toHaveText(expected);
+  }
+});
+
+test('the tape can be opened and corrected by keyboard alone', async ({ phone, page }) => {
+  await page.keyboard.type('10+20');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await phone.get('tape-number-0').press('Enter');
+  await expect(phone.get('tape-value')).toBeFocused();
+  await page.keyboard.type('15\n');
+  await phone.get('tape-copy-total').press('Escape');
+  await page.keyboard.type('+1\n');
+  await expect(phone.get('expression')).toHaveText('15 + 20 + 1 =');
 });

@@ -69,7 +69,7 @@ test('a left-handed drag lights its target and swaps with the wide key; a stray 
   expect(positions).toEqual([...Array(16).keys(), 19, 18, 16]);
 });
 
-test('a mouse drags and colours keys, and the browser’s Back reverts both', async ({
+test('a mouse drags and colours keys, and the browser’s Back asks before it reverts both', async ({
   phone,
   page,
 }) => {
@@ -84,7 +84,12 @@ test('a mouse drags and colours keys, and the browser’s Back reverts both', as
   await phone.get('place-d7').click();
   await phone.get('colour-4').click();
   await expect(phone.get('place-d7')).toHaveAccessibleName('7, row 4, column 3, Green');
-  await page.goBack();
+  await phone.back();
+  await phone.tap('question-cancel');
+  await expect(page).toHaveURL(/rearrange$/);
+  await phone.back();
+  await phone.tap('confirm');
+  await expect(page).toHaveURL(/settings$/);
   await phone.tap('rearrange');
   await expect(phone.get('place-d7')).toHaveAccessibleName('7, row 2, column 1, Neutral');
 });
@@ -94,7 +99,7 @@ test('Reset keypad asks first, and keeps what the keys hold', async ({ phone }) 
   await phone.tap('open-settings', 'reset-keypad', 'question-cancel');
   expect(await phone.stored('basePlacements')).toEqual(formatOne.basePlacements);
   await phone.tap('reset-keypad', 'confirm', 'back');
-  await expect(phone.get('prog-3')).toHaveText('MEM33,3333333333');
+  await expect(phone.get('prog-3')).toHaveText('MEM≈33,3333333');
   await expect(phone.get('prog-3')).toHaveCSS('background-color', 'rgb(26, 37, 64)');
   expect((await phone.stored('basePlacements'))[4]).toEqual({
     keyId: 'd7',
@@ -109,3 +114,42 @@ for (const path of ['/shape/hexagon', '/nowhere']) {
     await expect(phone.get('result')).toBeVisible();
   });
 }
+
+test('a press of 350 ms opens a key’s colours', async ({ phone }) => {
+  await phone.open({}, '/rearrange');
+  await phone.touchAt(await phone.centre('place-d5'), 350);
+  await phone.tap('colour-4');
+  await expect(phone.get('place-d5')).toHaveAccessibleName(/Green/);
+});
+
+test('sideways and left-handed, the Layout Editor has its keys on the left', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await phone.open(formatOne, '/rearrange');
+  expect((await phone.centre('place-clear')).x).toBeLessThan(422);
+  expect((await phone.centre('dimmed-keys')).x).toBeGreaterThan(422);
+});
+
+test('in Slovak the Layout Editor’s title is one line at 360, and backdrops are translated', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.open(formatOne, '/rearrange');
+  expect((await page.getByRole('heading').boundingBox()).height).toBeLessThan(25);
+  await expect(phone.get('place-dot')).toBeInViewport({ ratio: 1 });
+  await phone.tap('layout-cancel', 'reset-keypad');
+  await expect(phone.get('dialog-backdrop')).toHaveAccessibleName('Zavrieť');
+});
+
+test('the first key after sound is turned on clicks', async ({ phone, page }) => {
+  await page.addInitScript(() => {
+    window.clicks = 0;
+    HTMLMediaElement.prototype.play = async () => void window.clicks++;
+  });
+  await phone.open(formatOne);
+  await phone.tap('open-settings', 'sound', 'back', 'key-d5');
+  await expect.poll(() => page.evaluate(() => window.clicks)).toBe(1);
+});

@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
+import formatTwo from '../fixtures/format-2.json';
 import { tilersKeys } from '../stored-data';
 import { expect, test } from './fixtures';
 
 const TAPS = Number(process.env.TAPS ?? 400);
 const TAPS_PER_START = 100;
-const STORAGE_KEYS = ['progKeys', 'basePlacements', 'settings', 'recentResults'];
+const TAPS_PER_TURN = 70;
+const STORAGE_KEYS = ['progKeys', 'basePlacements', 'settings', 'recentResults', 'calculation'];
 
 const move = fc.record({
   control: fc.nat(),
@@ -27,10 +29,18 @@ function reachableControls() {
   });
 }
 
-test('random taps with restarts break nothing and lose nothing', async ({ phone, page }) => {
+test('random taps with restarts and rotations break nothing and lose nothing', async ({
+  phone,
+  page,
+}) => {
   test.setTimeout(TAPS * 600);
   const stored = () => Promise.all(STORAGE_KEYS.map((key) => phone.stored(key)));
-  await phone.open({ progKeys: tilersKeys() });
+  await phone.open({
+    progKeys: tilersKeys(),
+    calculation: formatTwo.calculation,
+    recentResults: formatTwo.recentResults,
+  });
+  await phone.tap('open-tape');
   const moves = fc.sample(move, {
     seed: Number(process.env.SEED ?? 8),
     numRuns: TAPS,
@@ -44,7 +54,13 @@ test('random taps with restarts break nothing and lose nothing', async ({ phone,
       preferred[control % preferred.length] ?? controls[control % controls.length];
     await phone.touchAt({ x, y }, dwell);
     if (isField) await page.keyboard.type(text);
-    expect(await phone.get('result').textContent()).not.toMatch(/NaN|Infinity|undefined|missing/);
+    expect(await page.locator('#root').textContent()).not.toMatch(/NaN|Infinity|undefined|missing/);
+    expect(await phone.get('try-again').count()).toBe(0);
+
+    if ((index + 1) % TAPS_PER_TURN === 0) {
+      const { width, height } = page.viewportSize();
+      await page.setViewportSize({ width: height, height: width });
+    }
 
     if ((index + 1) % TAPS_PER_START === 0) {
       const before = await stored();

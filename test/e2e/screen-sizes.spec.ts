@@ -1,3 +1,4 @@
+import { storedSettings, storedSum } from '../stored-data';
 import { visitEveryScreen } from './every-screen';
 import { expect, test } from './fixtures';
 
@@ -12,9 +13,9 @@ const WINDOW_SIZES = [
 ];
 const KEY_SELECTOR = '[data-testid^=key-], [data-testid^=prog-]';
 
-/** Text that its own box or the window cuts off. A key's value and the expression may run over. */
+/** Text that its own box or the window cuts off. */
 function clippedTexts() {
-  const exempt = '[data-testid=expression], [data-testid=prog-2], [data-testid=shapes], svg';
+  const exempt = '[data-testid=shapes], svg';
   return [...document.querySelectorAll('#root *')]
     .filter(
       (element) =>
@@ -32,7 +33,10 @@ function clippedTexts() {
       return (
         endsInDots ||
         element.scrollWidth > element.clientWidth + 1 ||
-        box.left < 0 ||
+        box.left <
+          (element.closest('[data-testid=expression]')?.getBoundingClientRect().left ?? 0) ||
+        box.right >
+          (element.closest('[data-testid=tape-list]')?.getBoundingClientRect().right ?? Infinity) ||
         box.right > innerWidth
       );
     })
@@ -48,6 +52,30 @@ for (const [width, height] of WINDOW_SIZES) {
       });
     });
   }
+
+  test(`the longest message half covers no number at ${width}×${height}`, async ({
+    phone,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await phone.open({
+      calculation: storedSum(9),
+      settings: storedSettings({ language: 'sk', displaySize: 'large' }),
+    });
+    await page.evaluate(() => navigator.clipboard.writeText('12,345 %'));
+    await page.keyboard.press('ControlOrMeta+v');
+    await expect(phone.get('message')).toHaveCSS('opacity', '1');
+    const message = await phone.get('message').boundingBox();
+    // A digit starts well under the top of its line.
+    expect(message.y + message.height).toBeLessThan(
+      (await phone.get('result').boundingBox()).y + 8,
+    );
+    expect(
+      await phone
+        .get('expression')
+        .evaluate((rows) => rows.checkVisibility({ opacityProperty: true })),
+    ).toBe(false);
+  });
 
   test(`every key is big enough and within reach at ${width}×${height}`, async ({
     phone,
@@ -75,7 +103,7 @@ for (const [width, height, insets] of [
     await phone.cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await phone.open();
     const walk =
-      'key-eq open-recent back prog-0 editor-clear shape-circle form-send back open-settings rearrange place-eq colour-8 layout-cancel back';
+      'key-d1 key-eq expression tape-number-0 tape-save tape-copy-lines back open-recent back prog-0 editor-clear editor-cancel shape-circle form-send back open-settings rearrange place-eq colour-8 layout-cancel back';
     for (const testId of walk.split(' ')) {
       const control = phone.get(testId);
       await control.scrollIntoViewIfNeeded();
@@ -112,14 +140,15 @@ for (const [width, height] of [
   [844, 180],
 ]) {
   test(`the field and the actions stay in view in ${width}×${height}`, async ({ phone, page }) => {
-    await phone.open();
-    for (const [opener, field, ...pinned] of [
-      ['shape-trapezoid', 'dim-h', 'form-result', 'form-send'],
+    await phone.open({ calculation: storedSum(3) });
+    for (const [openers, field, ...pinned] of [
+      ['shape-trapezoid', 'dim-h', 'form-result', 'form-reason', 'form-send'],
+      ['open-tape tape-number-2', 'tape-value', 'tape-save', 'tape-remove'],
       ['prog-0', 'editor-label', 'editor-save', 'editor-cancel'],
     ]) {
       await page.setViewportSize({ width, height: 640 });
       await phone.restart();
-      await phone.tap(opener, field);
+      await phone.tap(...openers.split(' '), field);
       await page.setViewportSize({ width, height });
       for (const testId of [field, ...pinned])
         await expect(phone.get(testId)).toBeInViewport({ ratio: 0.98 });

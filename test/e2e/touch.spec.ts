@@ -1,16 +1,7 @@
-import { storedResults, tilersKeys } from '../stored-data';
+import { tilersKeys } from '../stored-data';
 import { expect, test } from './fixtures';
 
-test.beforeEach(({ phone }) =>
-  phone.open({ progKeys: tilersKeys(), recentResults: storedResults(4) }),
-);
-
-async function doubleTap(phone, testId) {
-  const point = await phone.centre(testId);
-  await phone.touchAt(point, 20);
-  await phone.page.waitForTimeout(60);
-  await phone.touchAt(point, 20);
-}
+test.beforeEach(({ phone }) => phone.open({ progKeys: tilersKeys() }));
 
 test('two rolling thumbs lose nothing and keep their order', async ({ phone }) => {
   let previous = null;
@@ -83,18 +74,14 @@ test('the editor opens by a hold, a tap on an Empty key or a right click, and a 
   expect(await phone.stored('progKeys')).toEqual(tilersKeys());
 });
 
-test('a double tap on a shape or on Send acts once', async ({ phone }) => {
-  await doubleTap(phone, 'shape-square');
-  await phone.fill({ 'dim-a': '3' });
-  await doubleTap(phone, 'form-send');
-  await expect(phone.get('dim-a')).toHaveCount(0);
-  await expect(phone.get('result')).toHaveText('9');
-});
-
-test('a double tap on a recent result does not press the key beneath it', async ({ phone }) => {
-  await phone.tap('open-recent');
-  await doubleTap(phone, 'recent-1');
-  await expect(phone.get('result')).toHaveText('432');
+test('a rotation cancels the key that is down', async ({ phone, page }) => {
+  await phone.press('100 +');
+  await phone.touch('touchStart', await phone.centre('key-d7'));
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(phone.get('key-d7')).toBeInViewport();
+  await phone.touch('touchEnd');
+  await phone.press('5 =');
+  await expect(phone.get('result')).toHaveText('105');
 });
 
 test('the shape row scrolls by touch, by dragging with a mouse and by its wheel', async ({

@@ -1,13 +1,15 @@
 import * as fc from 'fast-check';
 import { SHAPE_DRAWINGS, SHAPE_IDS } from '@/constants/shape-drawings';
 import { formatAmount } from '@/lib/engine/format';
-import { fieldError, fieldHelperText } from '@/lib/geometry/field-text';
+import {
+  disagreementText,
+  fieldError,
+  fieldHelperText,
+  withoutPrematureErrors,
+} from '@/lib/geometry/field-text';
 import { quantityOf, SHAPES } from '@/lib/geometry/shapes';
 import { solveForm } from '@/lib/geometry/solve-form';
-import { createTranslate } from '@/lib/translate';
-import { plain, readCases } from './support';
-
-const t = createTranslate('en');
+import { english, plain, readCases } from './support';
 
 function solve(shapeId, quantityId, filled) {
   const texts = Object.fromEntries(filled.split(' ').map((pair) => pair.split('=')));
@@ -15,7 +17,9 @@ function solve(shapeId, quantityId, filled) {
 }
 
 const messages = ({ fields }) =>
-  fields.filter(({ error }) => error).map((field) => `${field.letter}: ${fieldError(field, t)}`);
+  fields
+    .filter(({ error }) => error)
+    .map((field) => `${field.letter}: ${fieldError(field, english)}`);
 
 test.each(readCases('shapes'))('%s %s with %s is %s', (shapeId, quantityId, filled, expected) => {
   const form = solve(shapeId, quantityId, filled);
@@ -42,6 +46,8 @@ test.each([
 test.each([
   ['triangle', 'area', 'a=100 b=50 h=102', '2550'],
   ['triangle', 'area', 'a=1e9 b=1e-90 c=1e9', '5e-82'],
+  ['right-triangle', 'area', 'a=3 b=4', '6'],
+  ['right-triangle', 'perimeter', 'a=3 b=4', '12'],
   ['triangle', 'hypotenuse', 'a=3 b=4 c=100 h=x', '5'],
 ])('%s %s with %s is %s', (shapeId, quantityId, filled, expected) => {
   expect(plain(formatAmount(solve(shapeId, quantityId, filled).result))).toBe(expected);
@@ -62,7 +68,7 @@ test('fields that the formula does not need are optional', () => {
 
 test('a radius shows its diameter, and says when a mark was taken as decimal', () => {
   const [radius] = solve('circle', 'area', 'r=1,250').fields;
-  expect(fieldHelperText(radius, 'en', t)).toBe('Read as the decimal 1.250\ndiameter 2.5');
+  expect(fieldHelperText(radius, english)).toBe('Read as the decimal 1.250\ndiameter 2.5');
 });
 
 test.each(SHAPE_IDS)('the drawing of the %s marks every dimension of its form', (shapeId) => {
@@ -118,4 +124,41 @@ test('Heron agrees with base and height on right triangles', () => {
       expect(area(`a=${a} b=${b} c=${c}`)).toBe(area(`b=${b} h=${a}`));
     }),
   );
+});
+
+test.each([
+  ['triangle', 'area', 'a=3 b=4 c=5 h=0.3', 'The three sides give 6. Check h.'],
+  ['triangle', 'perimeter', 'a=3 b=4 c=5 h=2.8', 'The sides give a height of 3. Check h.'],
+  ['triangle', 'area', 'a=3 b=4 c=5 h=2.9', null],
+  ['trapezoid', 'area', 'a=10 c=4 b=5 d=5 h=3.7', 'The sides give a height of 4. Check h.'],
+  ['trapezoid', 'area', 'a=10 c=4 b=5 d=5 h=3.9', null],
+  [
+    'trapezoid',
+    'perimeter',
+    'a=5 c=4 b=3 d=6',
+    'The legs differ by 3, more than the bases do. Check b and d.',
+  ],
+  ['trapezoid', 'area', 'a=4 c=4 b=3 d=3.02 h=3', null],
+  ['trapezoid', 'area', 'a=4 c=4.03 b=3 d=3.02 h=3', null],
+])('%s %s with %s can be sent, and its note is %s', (shapeId, quantityId, filled, note) => {
+  const { result, disagreement } = solve(shapeId, quantityId, filled);
+  expect(result).not.toBeNull();
+  expect(disagreement && disagreementText(disagreement, english)).toBe(note);
+});
+
+test('needed fields come first, and typing moves none', () => {
+  const order = (...form) =>
+    solve(...form)
+      .fields.map(({ letter }) => letter)
+      .join('');
+  expect(order('trapezoid', 'area', '')).toBe('achbd');
+  expect(order('triangle', 'area', 'h=2')).toBe(order('triangle', 'area', ''));
+});
+
+test.each([
+  ['a=30 b=40 c=5', 0],
+  ['a=30 b=40 c=500', 1],
+])('while c is being typed, %s shows %i errors', (filled, count) => {
+  const fields = withoutPrematureErrors(solve('triangle', 'area', filled).fields, 'c');
+  expect(messages({ fields })).toHaveLength(count);
 });

@@ -1,6 +1,7 @@
 import { formatAmount } from '@/lib/engine/format';
-import { hasSubtotal, resultText, subtotalOf } from '@/lib/engine/readout';
-import { calculate, expressionLine, readCases, start } from './support';
+import { resultText, subtotalOf } from '@/lib/engine/readout';
+import { numberKey } from '../stored-data';
+import { calculate, readCases, start } from './support';
 
 test.each(readCases('keys'))('%s shows %s: %s', async (script, expected, _rule) => {
   expect((await start()).press(script)).toBe(expected);
@@ -59,7 +60,7 @@ test.each([
 ])('the expression line of "%s" is "%s"', async (script, expected) => {
   const app = await start();
   app.press(script);
-  expect(expressionLine(app.state().calculation)).toBe(expected);
+  expect(app.expression()).toBe(expected);
 });
 
 test.each([
@@ -72,8 +73,7 @@ test.each([
   ['5 / 0', null],
   ['12 + 3 =', null],
 ])('the subtotal of %s is %s', (script, expected) => {
-  const calculation = calculate(script);
-  const subtotal = hasSubtotal(calculation) ? subtotalOf(calculation) : null;
+  const subtotal = subtotalOf(calculate(script));
   expect(subtotal && formatAmount(subtotal)).toBe(expected);
 });
 
@@ -87,10 +87,44 @@ test('a sum overflows only once its last term is complete', () => {
   expect(calculate(`${huge} + ${huge} +`).error).toBe('overflow');
 });
 
-test('operand 1,001 is refused with a message, and the thousand are kept', async () => {
+test('operand 1,001 is refused with a notice that lasts until C, and the thousand are kept', async () => {
   const app = await start();
-  app.press(`${'2 + '.repeat(1000)}75 VAT`);
-  expect(app.state().message).toEqual({ code: 'calculationFull' });
-  expect(app.press('=')).toBe('2000');
+  expect(app.press(`${'2 + '.repeat(1000)}75 VAT % =`)).toBe('2000');
   expect(app.press('+ 75 =')).toBe('2075');
+  expect(app.state().limitNotice).toBe(true);
+  app.press('C');
+  expect(app.state().limitNotice).toBe(false);
+});
+
+test.each([
+  ['5 + SQRT 9 =', 'needsNumber'],
+  ['SQR', 'needsNumber'],
+  ['5 * - %', 'needsNumber'],
+  ['200 + 10 % SQRT', 'alreadyPercentage'],
+  ['1.2.3', 'secondPoint'],
+  ['1234567890123456', 'tooManyDigits'],
+  ['123456789012345.', 'tooManyDigits'],
+  ['007 + + VAT VAT = = C C BACK', undefined],
+])('%s leaves the hint %s', async (script, code) => {
+  const app = await start();
+  app.press(script);
+  expect(app.state().keyHint?.code).toBe(code);
+});
+
+test.each([
+  ['12 + 345 HOLD 5 =', '17'],
+  ['12 * - 345 HOLD 5 =', '60'],
+  ['12 + HOLD 5', '125'],
+  ['12 + 3 = HOLD 5 =', '47'],
+])('holding ⌫ in %s gives %s', async (script, expected) => {
+  expect((await start()).press(script)).toBe(expected);
+});
+
+test('a label gives way to its number while no such key holds that value', async () => {
+  const app = await start();
+  app.press('100 * VAT');
+  app.actions.saveProgKey({ slot: 1, ...numberKey('1.23', 'VAT') });
+  expect([app.press('='), app.expression()]).toEqual(['119', '100 × 1.19 =']);
+  app.actions.saveProgKey({ slot: 5, ...numberKey('1.190', 'VAT') });
+  expect(app.expression()).toBe('100 × VAT =');
 });

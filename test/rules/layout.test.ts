@@ -70,9 +70,18 @@ test('on any screen the three display sizes differ visibly', () => {
     fc.property(anyScreen, (screen) => {
       const { display } = getCalculatorLayout(screen, false);
       const [large, medium, small] = DISPLAY_SIZES.map(
-        (size) => getDisplayLayout(display, size).resultSize,
+        (size) => getDisplayLayout(display, size).result.fontSize,
       );
       expect(Math.min(large / medium, medium / small)).toBeGreaterThanOrEqual(1.18);
     }),
   );
+});
+
+test.each([
+  [390, 844, 'medium', 2],
+  [390, 844, 'large', 2],
+  [320, 568, 'medium', 1],
+])('at %i×%i the %s expression has %i rows', (width, height, size, rows) => {
+  const { display } = getCalculatorLayout({ width, height }, false);
+  expect(getDisplayLayout(display, size).expression.maxRows).toBe(rows);
 });

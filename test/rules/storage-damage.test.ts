@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 import { DEFAULT_PLACEMENTS } from '@/lib/keypad/placements';
+import { recentSummary } from '@/lib/recent/recent-summary';
+import { tapeAsText } from '@/lib/tape/tape-lines';
 import formatOne from '../fixtures/format-1.json';
-import { settle, startWithStored } from './support';
+import formatTwo from '../fixtures/format-2.json';
+import { english, settle, startWithStored } from './support';
 
 const STORAGE_KEYS = Object.keys(formatOne);
 
@@ -68,9 +71,22 @@ test('a recent result outlives its damaged expression, and the list a damaged re
   ]);
 });
 
+test.each([
+  ['a number that is none', ({ steps }) => (steps[2][1] = '0x10')],
+  ['a lost operator', ({ steps }) => (steps[2][0] = null)],
+  ['a division by zero', ({ steps }) => (steps[2] = ['div', '0'])],
+  ['no number at all', ({ steps }) => steps.splice(0)],
+])('a calculation with %s gives way to the entry, with the notice', async (_fault, damage) => {
+  const stored = structuredClone(formatTwo);
+  damage(stored.calculation);
+  const app = await startWithStored(stored);
+  expect([app.expression(), app.state().storageNotice]).toEqual(['1.50', true]);
+  expect((await app.restart()).state().storageNotice).toBe(false);
+});
+
 test('any stored bytes give a usable app, and one start repairs them', async () => {
   const damagedText = (key) => {
-    const good = JSON.stringify(formatOne[key]);
+    const good = JSON.stringify(formatTwo[key]);
     const values = [...good.matchAll(/:("[^"]*"|\w+)/g)];
     const spliced = fc
       .tuple(fc.nat(good.length), fc.nat(4), fc.string({ maxLength: 2 }))
@@ -85,7 +101,7 @@ test('any stored bytes give a usable app, and one start repairs them', async () 
   };
   await fc.assert(
     fc.asyncProperty(
-      fc.record(Object.fromEntries(STORAGE_KEYS.map((key) => [key, damagedText(key)]))),
+      fc.record(Object.fromEntries(Object.keys(formatTwo).map((key) => [key, damagedText(key)]))),
       async (stored) => {
         const app = await startWithStored(stored);
         await settle();
@@ -97,6 +113,13 @@ test('any stored bytes give a usable app, and one start repairs them', async () 
           progKeys,
           basePlacements,
         });
+        for (const item of app.state().recentResults) {
+          const tape = tapeAsText(app.state().calculation.steps, english);
+          expect(app.expression() + tape + recentSummary(item, progKeys, english)).not.toMatch(
+            /NaN|undefined|missing/,
+          );
+          app.tape.reopen(item);
+        }
         progKeys.forEach(({ slot }) => app.actions.pressProgKey(slot));
         expect(app.press('C 6 * 7 =')).toBe('42');
       },

@@ -5,6 +5,11 @@ import { createRecordingDevice } from '../stand-ins/recording-device';
 import { numberKey } from '../stored-data';
 import { settle, start } from './support';
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+
+const forever = () => new Promise(() => {});
+const after = (ms) => () => new Promise((resolve) => setTimeout(resolve, ms));
+
 describe('after reads that throw', () => {
   let app, storage;
 
@@ -50,7 +55,7 @@ describe('after reads that throw', () => {
 
   test('a swap joins the stored layout without doubling a position', async () => {
     recover();
-    app.actions.savePlacements(swapInto(DEFAULT_PLACEMENTS, 'd7', 5));
+    app.actions.savePlacements(DEFAULT_PLACEMENTS, swapInto(DEFAULT_PLACEMENTS, 'd7', 5));
     const { basePlacements, storageNotice } = (await app.restart()).state();
     const positionOf = (keyId) =>
       basePlacements.find((placement) => placement.keyId === keyId).position;
@@ -66,7 +71,96 @@ describe('after reads that throw', () => {
     await settle();
     expect(storage.json('recentResults').slice(1)).toEqual(formatOne.recentResults);
     expect(app.result()).toBe('0');
+    expect(storage.json('progKeys')[3].memValue).toBe('42');
   });
+
+  test('the keys appear by themselves once a read works', async () => {
+    await jest.advanceTimersByTimeAsync(60_000);
+    recover();
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(app.state()).toMatchObject({ unread: [], settings: formatOne.settings });
+    expect([app.state().progKeys[0].label, app.result()]).toEqual(['DPH', '-12.50']);
+  });
+
+  test('Reset keypad, a cleared list and a setting put back to its default all hold', async () => {
+    app.actions.resetKeypad();
+    app.tape.clearRecentResults();
+    for (const theme of ['light', 'system']) app.actions.changeSettings({ theme });
+    await settle();
+    recover();
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(storage.json('basePlacements')).toEqual(DEFAULT_PLACEMENTS);
+    expect(storage.json('progKeys')).toEqual(
+      formatOne.progKeys.map((key) => ({ ...key, colorIndex: 0 })),
+    );
+    expect(storage.json('recentResults')).toEqual([]);
+    expect(storage.json('settings')).toEqual({ ...formatOne.settings, theme: 'system' });
+  });
+});
+
+test('one failed read is tried again at once, and needs no notice', async () => {
+  const device = createRecordingDevice({ stored: formatOne });
+  let failures = 1;
+  device.storage.failRead = (key) => key === 'progKeys' && failures-- > 0;
+  const { progKeys, storageNotice } = (await start(device)).state();
+  expect([progKeys[0].label, storageNotice]).toEqual(['DPH', false]);
+});
+
+test('a stored calculation that is read after another was begun is kept, apart from it', async () => {
+  const first = await start();
+  first.press('120 + 80 +');
+  await settle();
+  first.device.storage.failRead = () => true;
+  const app = await first.restart();
+  app.press('7');
+  await settle();
+  app.device.storage.failRead = () => false;
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(app.expression()).toBe('7');
+  expect(app.device.storage.json('recentResults')).toMatchObject([
+    { unfinished: true, result: '200' },
+  ]);
+});
+
+test.each([
+  ['never answers', forever, async () => {}],
+  ['always takes three seconds', after(3000), after(3000)],
+])(
+  'a read that %s holds the start up for two seconds, and loses nothing',
+  async (_how, first, later) => {
+    const device = createRecordingDevice({ stored: formatOne });
+    device.storage.delayRead = first;
+    const starting = start(device);
+    await jest.advanceTimersByTimeAsync(2000);
+    const app = await starting;
+    expect(app.state().storageNotice).toBe(true);
+    device.storage.delayRead = later;
+    app.actions.saveProgKey({ slot: 7, ...numberKey('8') });
+    await jest.advanceTimersByTimeAsync(10_000);
+    const values = device.storage.json('progKeys').map(({ value }) => value);
+    expect([values[0], values[7]]).toEqual(['1.23', '8']);
+    expect(app.state().progKeys[7].value).toBe('8');
+  },
+);
+
+test.each([
+  ['never lands', forever, async () => {}],
+  ['lands after a later one', after(9000), async () => {}],
+  ['is as slow as all the others', after(3000), after(3000)],
+])('when a write %s, the latest state still ends up stored', async (_how, first, later) => {
+  const app = await start();
+  const { storage } = app.device;
+  for (const [delay, value] of [
+    [first, '1'],
+    [later, '2'],
+  ]) {
+    await settle();
+    storage.delayWrite = delay;
+    app.actions.saveProgKey({ slot: 7, ...numberKey(value) });
+  }
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(storage.json('progKeys')[7].value).toBe('2');
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test.each([
@@ -77,10 +171,11 @@ test.each([
   const { storage } = app.device;
   await settle();
   storage.attempts.length = 0;
-  storage.failWrite = () => storage.attempts.length <= failures;
+  const attempts = () => storage.attempts.filter((key) => key === 'calcEntry').length;
+  storage.failWrite = () => attempts() <= failures;
   expect(app.press('5')).toBe('5');
   await settle();
-  expect([storage.attempts.length, storage.json('calcEntry')]).toEqual([2, expected]);
+  expect([attempts(), storage.json('calcEntry')]).toEqual([2, expected]);
   app.press('6');
   await settle();
   expect(storage.json('calcEntry').text).toBe('56');

@@ -1,28 +1,44 @@
 import formatOne from '../fixtures/format-1.json';
+import formatTwo from '../fixtures/format-2.json';
 import { createRecordingDevice } from '../stand-ins/recording-device';
 import { functionKey, memKey, numberKey, storedKeys, storedSettings } from '../stored-data';
 import { settle, start, startWithStored } from './support';
 
-test('format 1 opens whole, and is written back the same', async () => {
-  const app = await startWithStored(formatOne);
-  const state = app.state();
-  expect(state.storageNotice).toBe(false);
-  expect(formatOne.progKeys).toMatchObject(state.progKeys);
-  expect(state).toMatchObject({
-    basePlacements: formatOne.basePlacements,
-    settings: formatOne.settings,
-    recentResults: formatOne.recentResults,
-  });
-  expect(app.result()).toBe('-12.50');
+test.each([
+  [1, formatOne, '-12.50', '−12.50'],
+  [2, formatTwo, '1.50', '((15.12 − 0.81 + 2 × √9) + 10%) × Dlažba + 33.3333333333 ÷ −DPH + 1.50'],
+])(
+  'format %i opens whole, and is written back the same',
+  async (_format, stored, result, expression) => {
+    const app = await startWithStored(stored);
+    const state = app.state();
+    expect(state.storageNotice).toBe(false);
+    expect(stored.progKeys).toMatchObject(state.progKeys);
+    expect(state).toMatchObject({
+      basePlacements: stored.basePlacements,
+      settings: stored.settings,
+      recentResults: stored.recentResults,
+    });
+    expect([app.result(), app.expression()]).toEqual([result, expression]);
 
-  app.device.storage.texts.clear();
-  app.store.setState({
-    ...structuredClone({ ...state, calculation: null }),
-    calculation: { ...state.calculation },
-  });
-  await settle();
-  for (const [key, json] of Object.entries(formatOne))
-    expect(app.device.storage.json(key)).toEqual(json);
+    app.device.storage.texts.clear();
+    app.store.setState(structuredClone(state));
+    await settle();
+    for (const [key, json] of Object.entries(stored))
+      expect(app.device.storage.json(key)).toEqual(json);
+  },
+);
+
+test('the calculations in the recent results of format 2 reopen', async () => {
+  const app = await startWithStored(formatTwo);
+  const reopened = app
+    .state()
+    .recentResults.slice(0, 3)
+    .map((item) => {
+      app.tape.reopen(item);
+      return app.expression();
+    });
+  expect(reopened).toEqual(['7 + 5 ÷ 0', '15.12', '100 × DPH +']);
 });
 
 test('a fresh install has eight Empty keys and no notice, and keeps its first language', async () => {
@@ -55,18 +71,32 @@ test.each([
   ['5 / 0 =', '0', '+ 1 =', '1'],
   ['5 C', '0', '1', '1'],
 ])(
-  'after "%s" a restart shows %s, and "%s" then gives %s',
+  'after "%s" the entry alone shows %s, and "%s" then gives %s',
   async (before, restored, after, expected) => {
     const first = await start();
     for (const key of before.split(' ')) {
       first.press(key);
       await settle();
     }
+    first.device.storage.texts.delete('calculation');
     const app = await first.restart();
     expect([app.result(), app.state().storageNotice]).toEqual([restored, false]);
     expect(app.press(after)).toBe(expected);
   },
 );
+
+test.each([
+  ['120 + 80 + 45', '+ 30 =', '275'],
+  ['1200 + 23 %', '=', '1476'],
+  ['6 * -', '4 =', '-24'],
+  ['12 * 35 =', 'BACK BACK 6 =', '432'],
+  ['12 + 3 / 0 =', '.5 =', '18'],
+  ['12 + 3 C', '1 =', '1'],
+])('"%s", a restart, "%s" gives %s', async (before, after, expected) => {
+  const app = await start();
+  app.press(before);
+  expect((await app.restart()).press(after)).toBe(expected);
+});
 
 test('Reset keypad restores places and colours, and keeps all else', async () => {
   const app = await startWithStored(formatOne);

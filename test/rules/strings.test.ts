@@ -7,7 +7,7 @@ const placeholders = (strings) =>
     Object.entries(strings).flatMap(([group, texts]) =>
       Object.entries(texts).map(([name, text]) => [
         `${group}.${name}`,
-        text.match(/%\{\w+\}/g)?.sort() ?? [],
+        (text.other ?? text).match(/%\{\w+\}/g)?.sort() ?? [],
       ]),
     ),
   );

@@ -1,11 +1,12 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter } from 'react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AppProvider } from '@/context/AppProvider';
 import { LONG_PRESS_MS } from '@/lib/keypad/press-tracker';
 import { keyTestIds } from '../key-script';
 import { createRecordingDevice } from '../stand-ins/recording-device';
+import { fingerDown, fingerUp } from './fingers';
 
 // Reanimated's own mock gives back the bare number here, without `get` and `set`.
 const reanimated = jest.requireMock('react-native-reanimated');
@@ -15,7 +16,13 @@ export const get = (testId) => screen.getByTestId(testId, { includeHiddenElement
 export const find = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function openApp({ path = '/', device = undefined, ...options } = {}) {
+export function setWindow(changes) {
+  const window = { width: 390, height: 844, scale: 3, fontScale: 1, ...changes };
+  act(() => Dimensions.set({ window, screen: window }));
+}
+
+export async function openApp({ path = '/', device = undefined, window = {}, ...options } = {}) {
+  setWindow(window);
   device ??= createRecordingDevice(options);
   renderRouter('./app', {
     initialUrl: path,
@@ -30,23 +37,6 @@ export async function restartApp(device) {
   await wait();
   screen.unmount();
   await openApp({ device });
-}
-
-/** Sends what a key's native gesture would, one event at a time, so that fingers can overlap. */
-export function gestureEvent(testId, event) {
-  const { handlerTag } = getByGestureTestId(testId);
-  const name = 'oldState' in event ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
-  act(() => void DeviceEventEmitter.emit(name, { handlerTag, ...event }));
-}
-
-export const fingerDown = (testId) =>
-  gestureEvent(testId, { oldState: State.UNDETERMINED, state: State.BEGAN });
-export const fingerOff = (testId) =>
-  gestureEvent(testId, { oldState: State.BEGAN, state: State.FAILED });
-
-export function fingerUp(testId) {
-  gestureEvent(testId, { oldState: State.BEGAN, state: State.ACTIVE });
-  gestureEvent(testId, { oldState: State.ACTIVE, state: State.END });
 }
 
 export async function hold(testId, ms = LONG_PRESS_MS) {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
+import { createRecordingDevice } from '../stand-ins/recording-device';
 import { memKey, storedKeys, tilersKeys } from '../stored-data';
 import { fill, find, get, hold, openApp, press, restartApp, tap, wait } from './driver';
 
@@ -20,7 +21,8 @@ test('the Use chip parks the shown number to 15 digits, and ± negates it', asyn
   await openApp();
   await press('2 / 3 = P1');
   await tap('editor-use', 'editor-sign');
-  expect(get('editor-preview')).toHaveTextContent('−0.666666666666667');
+  expect(get('editor-value')).toHaveDisplayValue('-0.666666666666667');
+  expect(get('editor-preview')).toHaveTextContent('≈−0.666667');
   await tap('editor-save');
   await press('C P1');
   expect(get('result')).toHaveTextContent('−0.666666666666667');
@@ -44,6 +46,48 @@ test('Cancel and the back button leave a key unchanged, and Clear key resets its
   expect(storage.json('progKeys')[0]).toEqual(storedKeys()[0]);
 });
 
+test('the subtotal and the value of a MEM key are offered too', async () => {
+  await openApp({ stored: { progKeys: tilersKeys() } });
+  await press('120 + 340 + 56');
+  await hold('prog-3');
+  await tap('type-number');
+  for (const [chip, value] of [
+    ['editor-use', '56'],
+    ['editor-use-subtotal', '516'],
+    ['editor-use-memory', '461.895'],
+  ]) {
+    await tap(chip);
+    expect(get('editor-value')).toHaveDisplayValue(value);
+  }
+  expect(get('editor-example')).toHaveTextContent(/100 × 461.895 = 46 189.5/);
+});
+
+test.each([
+  ['Clear key', ['editor-clear'], 'Key 4 cleared'],
+  ['a change of type', ['type-function', 'editor-save'], 'Key 4 changed'],
+])('%s can be undone, even after a stray press', async (_what, taps, message) => {
+  const { storage } = await openApp({ stored: { progKeys: tilersKeys() } });
+  await hold('prog-3');
+  await tap(...taps);
+  await press('0');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await tap('restore-key');
+  expect(storage.json('progKeys')).toEqual(tilersKeys());
+  await press('P8');
+  expect(get('editor-clear')).toBeDisabled();
+});
+
+test('keys that could not be read are not offered for filling, and appear when they can be', async () => {
+  const device = createRecordingDevice({ stored: { progKeys: tilersKeys() } });
+  device.storage.failRead = (key) => key === 'progKeys';
+  await openApp({ device });
+  expect(get('subtotal')).toHaveTextContent('');
+  await press('P1');
+  device.storage.failRead = () => false;
+  await wait(2000);
+  expect(get('editor-value')).toHaveDisplayValue('1.23');
+});
+
 test('a MEM key that has shaken does not shake again until it is tapped', async () => {
   await openApp({ stored: { progKeys: storedKeys(memKey()) } });
   const swings = jest.spyOn(jest.requireMock('react-native-reanimated'), 'withSequence');
@@ -55,39 +99,6 @@ test('a MEM key that has shaken does not shake again until it is tapped', async 
   expect(swings).toHaveBeenCalledTimes(1);
   await press('P1');
   expect(swings).toHaveBeenCalledTimes(2);
-});
-
-test('a zero disables Send at once, and is named after a pause or on leaving the field', async () => {
-  await openApp();
-  await tap('shape-circle');
-  fireEvent(get('dim-r'), 'focus');
-  for (const moveOn of [() => wait(1500), () => fireEvent(get('dim-r'), 'blur')]) {
-    fill({ 'dim-r': '0,' });
-    expect(get('form-send')).toBeDisabled();
-    expect(find('dim-r-problem')).toBeNull();
-    await moveOn();
-    expect(get('dim-r-problem')).toHaveTextContent('Must be greater than 0');
-    fill({ 'dim-r': '0,5' });
-    expect(get('form-send')).toBeEnabled();
-  }
-});
-
-test('Send acts once however often it is tapped, and closing a form sends nothing', async () => {
-  await openApp();
-  await press('6 * -');
-  await tap('shape-square');
-  fill({ 'dim-a': '9' });
-  await tap('back', 'shape-square');
-  fill({ 'dim-a': '2' });
-  const send = get('form-send');
-  await act(async () => [send, send].forEach((button) => fireEvent.press(button)));
-  await press('=');
-  expect(get('result')).toHaveTextContent('−24');
-});
-
-test('an unknown shape goes home', async () => {
-  await openApp({ path: '/shape/constructor' });
-  expect(screen).toHavePathname('/');
 });
 
 test('the storage notice waits for OK and shows once', async () => {

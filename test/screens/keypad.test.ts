@@ -1,27 +1,18 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Text, View } from 'react-native';
 import { tilersKeys } from '../stored-data';
-import {
-  find,
-  fingerDown,
-  fingerOff,
-  fingerUp,
-  flip,
-  gestureEvent,
-  get,
-  hold,
-  openApp,
-  press,
-  tap,
-} from './driver';
+import { find, flip, get, hold, openApp, press, setWindow, tap, wait } from './driver';
+import { fingerDown, fingerOff, fingerUp } from './fingers';
 
 test('rolling thumbs lose nothing and keep their order', async () => {
   await openApp();
   fingerDown('key-d1');
   fingerDown('key-d0');
-  gestureEvent('key-d0', { eventType: 1, numberOfTouches: 2, changedTouches: [{}] });
-  fingerUp('key-d0');
   fingerUp('key-d1');
+  fingerDown('key-d0');
+  fingerUp('key-d0');
+  fingerUp('key-d0');
+  await wait(1000);
   expect(get('result')).toHaveTextContent('100');
 });
 
@@ -32,6 +23,28 @@ test('sliding off cancels a key, and a long-press never also taps', async () => 
   await hold('prog-0');
   expect(get('editor-value')).toHaveDisplayValue('1.23');
   expect(get('result')).toHaveTextContent('0');
+});
+
+test.each([
+  ['a rotation', () => setWindow({ width: 844, height: 390 })],
+  ['a new page', () => tap('open-settings', 'back')],
+  ['a sheet', () => tap('open-recent', 'back')],
+])('%s cancels the key that is down', async (_what, interrupt) => {
+  await openApp();
+  await press('100 +');
+  fingerDown('key-d7');
+  await interrupt();
+  await press('5 =');
+  expect(get('result')).toHaveTextContent('105');
+});
+
+test('an ignored key gives its cause for two seconds, whatever is pressed meanwhile', async () => {
+  await openApp({ stored: { progKeys: tilersKeys() } });
+  await press('5 + P6 9');
+  await wait(1900);
+  expect(get('subtotal')).toHaveTextContent('Enter the number first, then √x');
+  await wait(200);
+  expect(get('subtotal')).toHaveTextContent('= 14');
 });
 
 test('typing a digit renders the display and no key', async () => {

@@ -1,8 +1,9 @@
-import { testRouter } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { DEFAULT_PLACEMENTS } from '@/lib/keypad/placements';
 import { storedSettings } from '../stored-data';
-import { drag, gesture, get, openApp, tap } from './driver';
+import { drag, find, gesture, get, openApp, tap } from './driver';
 
 async function openEditor(settings = {}) {
   const device = await openApp({ stored: { settings: storedSettings(settings) } });
@@ -40,9 +41,33 @@ test('two keys can be swapped without dragging', async () => {
   expect(await movedKeys(device)).toEqual({ d7: 15, add: 4 });
 });
 
+test('a swap can be called off without losing the draft', async () => {
+  const device = await openEditor();
+  await drag('d7', 2, 0);
+  await gesture('tap-eq');
+  await tap('swap-key');
+  expect(get('swap-ring')).toBeOnTheScreen();
+  await tap('swap-cancel');
+  expect(find('swap-ring')).toBeNull();
+  expect(await movedKeys(device)).toEqual({ d7: 6, d9: 4 });
+});
+
+test('a key that is lifted and never moved counts as tapped', async () => {
+  await openEditor();
+  await drag('d7', 0, 0);
+  await tap('colour-4');
+  expect(get('place-d7')).toHaveAccessibleName('7, row 2, column 1, Green');
+});
+
 test.each([
   ['Cancel', () => tap('layout-cancel')],
-  ['Back', () => testRouter.back()],
+  [
+    'Back',
+    async () => {
+      act(() => router.back());
+      await tap('confirm');
+    },
+  ],
 ])('%s reverts places and colours, and stores nothing', async (_way, leave) => {
   const { storage } = await openEditor();
   await drag('d7', 2, 0);

@@ -14,7 +14,13 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
-  createAudioPlayer: jest.fn(() => ({ isLoaded: false, seekTo: jest.fn(), play: jest.fn() })),
+  createAudioPlayer: jest.fn(() => ({
+    isLoaded: false,
+    seekTo: jest.fn(),
+    play: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
 }));
 
 test('a haptic uses the call that needs no permission', async () => {
@@ -23,13 +29,19 @@ test('a haptic uses the call that needs no permission', async () => {
   expect(calls).toEqual(Platform.OS === 'android' ? [[['keyboard-tap']], []] : [[], [['light']]]);
 });
 
-test('clicks respect the silent switch, mix with music, and reuse their players', async () => {
+test('clicks respect the silent switch, mix with music, and use one player until it is released', async () => {
   for (let click = 0; click < 6; click++) await realDevice.sound.click();
   expect(setAudioModeAsync.mock.calls).toEqual([
     [{ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }],
   ]);
-  expect(createAudioPlayer.mock.results.map(({ value }) => value.play.mock.calls.length)).toEqual([
-    2, 2, 2,
+  await realDevice.sound.release();
+  await realDevice.sound.click();
+  const uses = createAudioPlayer.mock.results.map(({ value }) =>
+    [value.play, value.release].map(({ mock }) => mock.calls.length),
+  );
+  expect(uses).toEqual([
+    [6, 1],
+    [1, 0],
   ]);
 });
 

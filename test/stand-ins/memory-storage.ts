@@ -16,11 +16,14 @@ export function createMemoryStorage(stored = {}) {
     attempts: [],
     failRead: (_key) => false,
     failWrite: (_key) => false,
+    delayRead: async (_key) => {},
     delayWrite: async (_key) => {},
     json: (key) => JSON.parse(texts.get(key) ?? 'null'),
     async getItem(key) {
       if (storage.failRead(key)) throw new Error('The read failed');
-      return texts.get(key) ?? null;
+      const text = texts.get(key) ?? null;
+      await storage.delayRead(key);
+      return text;
     },
     setItem: (key, text) => write(key, () => texts.set(key, text)),
     removeItem: (key) => write(key, () => texts.delete(key)),

@@ -11,7 +11,12 @@ export function createRecordingDevice({ stored = {}, language = 'en', clipboard 
     clipboardText: clipboard,
     storage: createMemoryStorage(stored),
     haptics: { keyDown: count('haptics'), keyHeld: count('holdHaptics') },
-    sound: { load: async () => {}, click: count('clicks') },
+    hasPlayer: false,
+    sound: {
+      load: async () => void (device.hasPlayer = true),
+      click: count('clicks'),
+      release: async () => void (device.hasPlayer = false),
+    },
     clipboard: {
       async read() {
         counts.clipboardReads++;
