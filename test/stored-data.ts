@@ -64,3 +64,9 @@ export function storedSum(lines) {
   ]);
   return { phase: 'draft', steps, pending: null };
 }
+
+/** A hundred results with their calculations, which come close to the most that is stored. */
+export function storedFullResults() {
+  const calculation = JSON.stringify({ ...storedSum(115), phase: 'finished' });
+  return storedResults(100).map((item) => ({ ...item, lines: 115, calculation }));
+}

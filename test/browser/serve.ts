@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 
-/** Serves the web export on a free loopback port. */
-export async function serveExport() {
-  const server = createServer(sirv('dist', { single: true })).listen(0, '127.0.0.1');
+/** Serves a web export on a free loopback port. */
+export async function serveExport(folder = 'dist') {
+  const server = createServer(sirv(folder, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${server.address().port}`,

@@ -5,17 +5,19 @@ import { serveExport } from './serve';
 
 /** For scripts outside the test runner: hands `work` a way to run steps on a phone with nothing stored. */
 export async function withPhones(work) {
-  const server = await serveExport();
   const browser = await chromium.launch(chromiumOptions());
   try {
-    await work(async (steps) => {
+    await work(async (steps, folder) => {
+      const server = await serveExport(folder);
       const page = await browser.newPage(PHONE);
-      const outcome = await steps(await Phone.on(page, server.url));
-      await page.close();
-      return outcome;
+      try {
+        return await steps(await Phone.on(page, server.url));
+      } finally {
+        await page.close();
+        server.close();
+      }
     });
   } finally {
     await browser.close();
-    server.close();
   }
 }

@@ -118,7 +118,7 @@ test('over a form the keyboard pins the result beside Send, and its bar is in th
     within(screen.UNSAFE_getByType(ScrollView)).queryByTestId('form-result');
   expect(scrolledResult()).not.toBeNull();
   await openKeyboard(336);
-  fireEvent(get('form-send'), 'layout', { nativeEvent: { layout: { width: 390, height: 446 } } });
+  fireEvent(get('form-reason'), 'layout', { nativeEvent: { layout: { width: 390, height: 446 } } });
   expect(scrolledResult()).toBeNull();
   expect(get('form-result')).toBeOnTheScreen();
   expect(['dim-a', 'dim-b'].map((field) => get(field).props.inputAccessoryViewButtonLabel)).toEqual(
