@@ -1,5 +1,5 @@
 /** The root. It takes the device's services, and shows nothing until all that is stored is read. */
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import type { Device } from '@/lib/device/device';
 import { type App, startApp } from '@/lib/store/start-app';
@@ -25,7 +25,7 @@ export function AppProvider({
   children,
 }: PropsWithChildren<{ device: Device }>): ReactNode {
   const [app, setApp] = useState<App | null>(null);
-  useEffect(() => {
+  useLayoutEffect(() => {
     void startApp(device).then(setApp);
   }, [device]);
   if (!app) return null;

@@ -23,7 +23,9 @@ function slovakPluralForm(count: number): string {
 }
 
 export function createTranslate(language: Language): Translate {
-  const i18n = new I18n({ [language]: TRANSLATIONS[language] }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // Given to the constructor, every string would be copied before the first key.
+  i18n.translations = TRANSLATIONS;
   i18n.pluralization.register('sk', (_i18n, count) => [slovakPluralForm(count)]);
   return (path, values) => i18n.t(path, values);
 }

@@ -7,6 +7,7 @@ import { MainContent } from '@/components/ui/MainContent';
 import { useApp, useAppState } from '@/context/app';
 import { CalculatorOverlay } from './CalculatorOverlay';
 import { CalculatorPanes } from './CalculatorPanes';
+import { EditorPreloader } from './EditorPreloader';
 import { useHardwareKeyboard } from './use-hardware-keyboard';
 import { useKeySound } from './use-key-sound';
 
@@ -14,9 +15,9 @@ import { useKeySound } from './use-key-sound';
 export function Calculator(): ReactNode {
   const { presses } = useApp();
   const insets = useSafeAreaInsets();
-  const overlay = useAppState((state) => state.overlay);
+  const hasOverlay = useAppState((state) => state.overlay !== null);
   const isFocused = useIsFocused();
-  const takesKeys = isFocused && overlay === null;
+  const takesKeys = isFocused && !hasOverlay;
   useHardwareKeyboard(takesKeys);
   useKeySound();
   useEffect(() => {
@@ -25,11 +26,12 @@ export function Calculator(): ReactNode {
 
   return (
     <>
-      <MainContent covered={overlay !== null} style={[styles.safeArea, insets]}>
+      <MainContent covered={hasOverlay} style={[styles.safeArea, insets]}>
         <CalculatorPanes />
       </MainContent>
       {/* Under a shape's form, the tape's sheet would take the Back that is meant for the form. */}
-      {isFocused && overlay && <CalculatorOverlay overlay={overlay} />}
+      {isFocused && <CalculatorOverlay />}
+      <EditorPreloader />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Activity, memo, type ReactNode } from 'react';
 import { KeyEditor } from '@/components/key-editor/KeyEditor';
 import { RecentSheet } from '@/components/recent/RecentSheet';
 import { Tape } from '@/components/tape/Tape';
@@ -12,8 +12,7 @@ function EditedKey({ slot }: { slot: number }): ReactNode {
   return progKey && <KeyEditor key={`${slot}-${progKey.type}`} original={progKey} />;
 }
 
-/** The sheet or dialog that is open over the calculator. */
-export function CalculatorOverlay({ overlay }: { overlay: Overlay }): ReactNode {
+const OverlayContent = memo(function OverlayContent(overlay: Overlay): ReactNode {
   switch (overlay.kind) {
     case 'keyEditor':
       return <EditedKey slot={overlay.slot} />;
@@ -24,4 +23,17 @@ export function CalculatorOverlay({ overlay }: { overlay: Overlay }): ReactNode 
     case 'pasteDialog':
       return <PasteDialog decimal={overlay.asDecimal} thousands={overlay.asThousands} />;
   }
+});
+
+/** The sheet or dialog that is open over the calculator, or is about to be. */
+export function CalculatorOverlay(): ReactNode {
+  const overlay = useAppState((state) => state.overlay ?? state.preparedOverlay);
+  const isOpen = useAppState((state) => state.overlay !== null);
+  return (
+    overlay && (
+      <Activity mode={isOpen ? 'visible' : 'hidden'}>
+        <OverlayContent {...overlay} />
+      </Activity>
+    )
+  );
 }

@@ -15,8 +15,9 @@ type Props = {
   grid: KeyGrid;
   accessibilityLabel: string;
   testID: string;
-  /** The two handlers must be stable, because the press tracker knows a key by them. */
+  /** The handlers must be stable, because the press tracker knows a key by them. */
   onPress: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
   /** What a screen reader calls the long press. */
   longPressLabel: string;
@@ -30,6 +31,7 @@ export function TouchKey({
   accessibilityLabel,
   testID,
   onPress,
+  onPressIn,
   onLongPress,
   longPressLabel,
   children,
@@ -38,8 +40,8 @@ export function TouchKey({
   const { t } = useTranslation();
   const [pressedStyle] = useState(createPressedStyle);
   const target = useMemo(
-    (): PressTarget => ({ onPress, onLongPress, showPressed: pressedStyle.show }),
-    [onPress, onLongPress, pressedStyle],
+    (): PressTarget => ({ onPress, onPressIn, onLongPress, showPressed: pressedStyle.show }),
+    [onPress, onPressIn, onLongPress, pressedStyle],
   );
   // A key that moves or leaves the screen never hears its finger lift.
   useEffect(() => () => presses.cancel(target), [presses, target, grid]);

@@ -13,6 +13,7 @@ type TouchKeyProps = {
   accessibilityLabel: string;
   testID: string;
   onPress: () => PressOutcome;
+  onPressIn?: () => void;
   onLongPress: () => void;
   longPressLabel: string;
 };
@@ -23,12 +24,17 @@ export function useProgKey({ progKey, grid }: ProgKeyProps): TouchKeyProps {
   const { t, language } = useTranslation();
   const { slot } = progKey;
   const legend = progKeyLegend(progKey, language, capSize(cellAt(slot, grid), grid).width);
+  const prepareEditor = useCallback(
+    () => actions.prepareOverlay({ kind: 'keyEditor', slot }),
+    [actions, slot],
+  );
   return {
     position: slot,
     accessibilityLabel: progKeyName(progKey, legend, t),
     longPressLabel: t('key.edit'),
     testID: `prog-${slot}`,
     onPress: useCallback(() => actions.pressProgKey(slot), [actions, slot]),
+    onPressIn: progKey.type === 'empty' ? prepareEditor : undefined,
     onLongPress: useCallback(() => actions.editProgKey(slot), [actions, slot]),
   };
 }

@@ -40,6 +40,7 @@ export function DisplayButtons({
         label={t('recent.title')}
         testID="open-recent"
         colors={BUTTON_COLORS}
+        onTouchStart={() => actions.prepareOverlay({ kind: 'recentResults' })}
         onPress={() => actions.openOverlay({ kind: 'recentResults' })}
       />
       <View style={styles.chips}>{isMenuOpen ? <ClipboardMenu /> : !compact && <UndoChip />}</View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Snackbar, type SnackbarProps } from 'react-native-paper';
+import { PaperThemeProvider } from '@/components/ui/PaperThemeProvider';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { FONT_FAMILY, MIN_TOUCH_SIZE, RADIUS, SPACE, THEME_COLORS } from '@/constants/tokens';
 import type { DisplayLayout } from '@/lib/layout/display-layout';
@@ -14,21 +15,23 @@ type Props = Pick<SnackbarProps, 'action' | 'duration' | 'onDismiss' | 'testID'>
 export function DisplaySnackbar({ text, layout, action, ...props }: Props): ReactNode {
   useAnnouncement(text);
   return (
-    <Snackbar
-      {...props}
-      visible
-      action={action && { ...action, contentStyle: styles.button }}
-      wrapperStyle={[
-        styles.wrapper,
-        { top: layout.messageTop, paddingHorizontal: layout.inset - 2 },
-      ]}
-      contentStyle={styles.content}
-      style={styles.snackbar}
-    >
-      <Text allowFontScaling={false} style={styles.text}>
-        {text}
-      </Text>
-    </Snackbar>
+    <PaperThemeProvider>
+      <Snackbar
+        {...props}
+        visible
+        action={action && { ...action, contentStyle: styles.button }}
+        wrapperStyle={[
+          styles.wrapper,
+          { top: layout.messageTop, paddingHorizontal: layout.inset - 2 },
+        ]}
+        contentStyle={styles.content}
+        style={styles.snackbar}
+      >
+        <Text allowFontScaling={false} style={styles.text}>
+          {text}
+        </Text>
+      </Snackbar>
+    </PaperThemeProvider>
   );
 }
 

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { SPACE } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
 import { useTranslation } from '@/context/translation';
 import { lastValid } from '@/lib/engine/calculation';
+import { splitLines } from '@/lib/engine/lines';
 import { LONG_PRESS_MS } from '@/lib/keypad/press-tracker';
 import type { DisplayLayout } from '@/lib/layout/display-layout';
 import { displayNotice, isInputBlocked } from '@/lib/store/state';
 import { ExpressionRows } from './ExpressionRows';
+import { LineCountChip, lineCountChipWidth } from './LineCountChip';
 
 /** The end of the calculation, as a button that opens its tape. */
 export function Expression({
@@ -18,6 +21,9 @@ export function Expression({
   const { actions, clipboard } = useApp();
   const { t } = useTranslation();
   const isEmpty = useAppState((state) => lastValid(state.calculation).steps.length === 0);
+  const lineCount = useAppState(({ calculation }) =>
+    calculation.phase === 'failed' ? 0 : splitLines(calculation.steps).length,
+  );
   const isBlocked = useAppState(isInputBlocked);
   // Half a number would read as another number, so what would cover a part hides all of it.
   const isCovered = useAppState(
@@ -39,7 +45,15 @@ export function Expression({
         isCovered && styles.invisible,
       ]}
     >
-      <ExpressionRows layout={expression} />
+      <View>
+        {lineCount > 1 && <LineCountChip count={lineCount} height={expression.rowHeight} />}
+        <View testID="expression">
+          <ExpressionRows
+            layout={expression}
+            indent={lineCount > 1 ? lineCountChipWidth(lineCount) + SPACE.xs : 0}
+          />
+        </View>
+      </View>
     </PressableOpacity>
   );
 }

@@ -59,6 +59,7 @@ export function RecentSheet(): ReactNode {
           <FlatList
             data={lines}
             initialNumToRender={LINES_IN_VIEW}
+            windowSize={5}
             tabIndex={0}
             renderItem={({ item, index }) => (
               <RecentItem item={item} index={index} disabled={isBlocked} {...room} />

@@ -27,7 +27,9 @@ export function useShapeForm(
   const { language } = useTranslation();
   const [quantity, setQuantity] = useState(() => quantityOf(shapeId, initialQuantity));
   const [texts, setTexts] = useState(initialTexts);
-  const [active, setActive] = useState<{ letter: Letter; hasFocus: boolean } | null>(null);
+  // The first field takes the focus by itself, and expecting that saves the form a second render.
+  const [active, setActive] = useState(quantity.formula.needs[0] ?? null);
+  const [hasFocus, setHasFocus] = useState(true);
   const [typing, setTyping] = useState<Letter | null>(null);
   useEffect(() => {
     const pause = setTimeout(() => setTyping(null), TYPING_PAUSE_MS);
@@ -35,25 +37,24 @@ export function useShapeForm(
   }, [texts]);
 
   const solved = solveForm(shapeId, quantity, texts, language);
-
   return {
     ...solved,
     fields: withoutPrematureErrors(solved.fields, typing),
     quantity,
-    focused: active?.hasFocus ? active.letter : null,
+    focused: hasFocus ? active : null,
     setQuantity,
     setTexts,
     fillActiveField(text) {
-      const field =
-        solved.fields.find(({ letter }) => letter === active?.letter) ?? solved.fields[0];
+      const field = solved.fields.find(({ letter }) => letter === active) ?? solved.fields[0];
       if (field) setTexts({ ...texts, [field.letter]: text });
     },
     onChangeText: useCallback((letter, text) => {
       setTexts((current) => ({ ...current, [letter]: text }));
       setTyping(letter);
     }, []),
-    onFocusChange: useCallback((letter, hasFocus) => {
-      setActive({ letter, hasFocus });
+    onFocusChange: useCallback((letter, isFocused) => {
+      setActive(letter);
+      setHasFocus(isFocused);
       setTyping(null);
     }, []),
   };

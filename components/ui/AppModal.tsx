@@ -4,6 +4,7 @@ import { Modal, type ModalProps } from 'react-native-paper';
 import { useTranslation } from '@/context/translation';
 import { useDoubleTapShield } from './DoubleTapShield';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
+import { PaperThemeProvider } from './PaperThemeProvider';
 import { useDialogFocus } from './use-dialog-focus';
 
 type Props = PropsWithChildren<
@@ -26,18 +27,20 @@ export function AppModal({ title, panelStyle, onLayout, children, ...modal }: Pr
   useDoubleTapShield();
   return (
     <KeyboardAvoidingContainer onLayout={onLayout}>
-      <Modal {...modal} visible overlayAccessibilityLabel={t('common.close')}>
-        <View
-          ref={panel}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          tabIndex={-1}
-          style={[styles.panel, panelStyle]}
-        >
-          {children}
-        </View>
-      </Modal>
+      <PaperThemeProvider>
+        <Modal {...modal} visible overlayAccessibilityLabel={t('common.close')}>
+          <View
+            ref={panel}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            tabIndex={-1}
+            style={[styles.panel, panelStyle]}
+          >
+            {children}
+          </View>
+        </Modal>
+      </PaperThemeProvider>
     </KeyboardAvoidingContainer>
   );
 }

@@ -4,10 +4,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useThemeColors, useThemeScheme } from '@/context/theme';
 import { DoubleTapShield } from './DoubleTapShield';
-import { PaperThemeProvider } from './PaperThemeProvider';
 import { RootView } from './RootView';
 
-/** What surrounds every screen: Paper's theme, the system bars and the window's own background. */
+/** What surrounds every screen: the system bars and the window's own background. */
 export function AppShell({ children }: PropsWithChildren): ReactNode {
   const iconStyle = useThemeScheme() === 'dark' ? 'light' : 'dark';
   const { background } = useThemeColors();
@@ -19,9 +18,8 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
     <RootView>
       <StatusBar style={iconStyle} />
       <NavigationBar style={iconStyle} />
-      <PaperThemeProvider>
-        <DoubleTapShield>{children}</DoubleTapShield>
-      </PaperThemeProvider>
+
+      <DoubleTapShield>{children}</DoubleTapShield>
     </RootView>
   );
 }

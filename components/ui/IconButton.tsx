@@ -10,6 +10,7 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
+  onTouchStart?: () => void;
   testID: string;
   colors?: ColorPair;
 };

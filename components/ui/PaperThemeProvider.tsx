@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { configureFonts, DefaultTheme, type MD3Theme, ThemeProvider } from 'react-native-paper';
 import { FONT_FAMILY, RADIUS, type Scheme, THEME_COLORS } from '@/constants/tokens';
 import { useThemeScheme } from '@/context/theme';
@@ -37,9 +37,13 @@ function paperThemeFor(scheme: Scheme): MD3Theme {
   };
 }
 
-/** Gives Paper's controls the app's colours and type. */
+const PAPER_THEMES = { light: paperThemeFor('light'), dark: paperThemeFor('dark') };
+
+/**
+ * Gives Paper's controls the app's colours and type. `Screen`, `AppModal` and the display's snackbar
+ * mount it: at the root, it would make the keypad wait for Paper to load.
+ */
 export function PaperThemeProvider({ children }: PropsWithChildren): ReactNode {
   const scheme = useThemeScheme();
-  const theme = useMemo(() => paperThemeFor(scheme), [scheme]);
-  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+  return <ThemeProvider theme={PAPER_THEMES[scheme]}>{children}</ThemeProvider>;
 }

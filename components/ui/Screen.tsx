@@ -6,6 +6,7 @@ import { AutoFitText } from './AutoFitText';
 import { useDoubleTapShield } from './DoubleTapShield';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { MainContent } from './MainContent';
+import { PaperThemeProvider } from './PaperThemeProvider';
 import { useKeyboardSafeArea } from './use-keyboard-safe-area';
 import { useTextLayout } from './use-text-layout';
 
@@ -69,7 +70,9 @@ export function Screen({
             </View>
           </View>
           <View style={[styles.fill, sides, { paddingBottom: insets.bottom }]}>
-            <View style={[styles.column, styles.fill, { maxWidth }]}>{children}</View>
+            <View style={[styles.column, styles.fill, { maxWidth }]}>
+              <PaperThemeProvider>{children}</PaperThemeProvider>
+            </View>
           </View>
         </MainContent>
       </KeyboardAvoidingContainer>

@@ -55,7 +55,7 @@ export function TextField({
   const scrollIntoView = use(ScrollIntoViewContext);
   const { contentWidth, fontScale } = useTextLayout();
   const box = useRef<View>(null);
-  const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(input.autoFocus ?? false);
   const half = Math.floor((contentWidth - SPACE.sm) / 2);
   const needed =
     textWidth(input.value ?? '', FONT_SIZE * fontScale) +

@@ -4,6 +4,7 @@
  */
 export type PressTarget = {
   onPress: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
   showPressed?: (pressed: boolean) => void;
 };
@@ -45,6 +46,7 @@ export function createPressTracker(feedback: PressFeedback): PressTracker {
       takeWaiting()?.onPress();
       waiting = target;
       target.showPressed?.(true);
+      target.onPressIn?.();
       if (target.onLongPress) holdTimer = setTimeout(() => hold(target), LONG_PRESS_MS);
       feedback.keyDown();
     },

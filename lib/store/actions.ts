@@ -21,6 +21,7 @@ export type Actions = {
   resetKeypad: () => void;
   changeSettings: (change: Partial<Settings>) => void;
   rememberShape: (shape: SentShape) => void;
+  prepareOverlay: (overlay: Overlay) => void;
   openOverlay: (overlay: Overlay) => void;
   closeOverlay: () => void;
   setKeyHint: (hint: KeyHint | null) => void;
@@ -44,7 +45,7 @@ function saveKey(state: AppState, saved: ProgKey): Partial<AppState> {
 
 export function createActions({ getState, setState }: AppStore): Actions {
   const openOverlay = (overlay: Overlay): void =>
-    setState({ overlay, clipboardMenuOpen: false, message: null });
+    setState({ overlay, preparedOverlay: null, clipboardMenuOpen: false, message: null });
   const editProgKey = (slot: number): void => openOverlay({ kind: 'keyEditor', slot });
 
   function send(command: Command): boolean {
@@ -84,6 +85,7 @@ export function createActions({ getState, setState }: AppStore): Actions {
       setState(({ settings }) => ({ settings: { ...settings, ...change } })),
     rememberShape: (shape) =>
       setState(({ lastShapes }) => ({ lastShapes: { ...lastShapes, [shape.shapeId]: shape } })),
+    prepareOverlay: (preparedOverlay) => setState({ preparedOverlay }),
     openOverlay,
     closeOverlay: () => setState({ overlay: null, message: null }),
     setKeyHint: (keyHint) => setState({ keyHint }),

@@ -47,6 +47,7 @@ export function applyCommand(state: AppState, command: Command): Partial<AppStat
   const next = advance(calculation, command);
   return {
     clipboardMenuOpen: false,
+    preparedOverlay: null,
     // A message with a way back to a lost key outlasts a stray press.
     message: message && 'previous' in message ? message : null,
     limitNotice: limitNotice && command.type !== 'clear',

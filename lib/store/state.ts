@@ -56,6 +56,8 @@ export type AppState = StoredState & {
   undo: Undo | null;
   lastShapes: Partial<Record<ShapeId, SentShape>>;
   overlay: Overlay | null;
+  /** The sheet whose button has a finger on it. It is rendered hidden, so that lifting only shows it. */
+  preparedOverlay: Overlay | null;
   clipboardMenuOpen: boolean;
   message: Message | null;
   keyHint: KeyHint | null;
@@ -95,6 +97,7 @@ export function initialState(deviceLanguage: string | null): AppState {
     undo: null,
     lastShapes: {},
     overlay: null,
+    preparedOverlay: null,
     clipboardMenuOpen: false,
     message: null,
     keyHint: null,
