@@ -8,6 +8,7 @@ const PRODUCT_FILES = ['index.tsx', ...LAYERS.map((layer) => `${layer}/**`)];
 
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+  { target: 'lib/persistence', from: 'lib/store' },
   { target: PRODUCT, from: ['test', 'dev', 'scripts'] },
 ];
 

@@ -10,7 +10,7 @@ import { useApp } from '@/context/app';
 import { themedStyles } from '@/context/theme';
 import { useTranslation } from '@/context/translation';
 
-/** Stands in for a screen that threw. The store lives above the router, so nothing in it is lost. */
+/** Shown in place of a screen that threw. The store lives above the router, so nothing in it is lost. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const styles = useStyles();
   const { actions } = useApp();

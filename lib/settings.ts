@@ -14,13 +14,17 @@ export type Settings = {
   language: Language;
 };
 
-export function initialSettings(deviceLanguage: string | null): Settings {
+export function initialSettings(getDeviceLanguage: () => string | null): Settings {
+  let language: Language | undefined;
   return {
     theme: 'system',
     displaySize: 'medium',
     leftHanded: false,
     sound: true,
     haptics: true,
-    language: LANGUAGE_OPTIONS.find((language) => language === deviceLanguage) ?? 'en',
+    // A getter, so that a start which finds a stored language never has to ask the device.
+    get language() {
+      return (language ??= getDeviceLanguage() === 'sk' ? 'sk' : 'en');
+    },
   };
 }

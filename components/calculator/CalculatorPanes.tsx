@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Display } from '@/components/display/Display';
 import { useCalculatorLayout } from '@/components/keypad/use-calculator-layout';
 import { ShapeRow } from '@/components/shapes/ShapeRow';
+import { Deferred } from '@/components/ui/Deferred';
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { gridExtent } from '@/lib/keypad/grid';
 import { BaseKeys } from './BaseKeys';
 import { MirrorTurnProvider } from './MirrorTurn';
@@ -27,7 +29,11 @@ export const CalculatorPanes = memo(function CalculatorPanes(): ReactNode {
         <View style={styles.pane}>
           <Display size={display} margin={gap / 2} />
           <ScrollIfNeeded scrolls={scrolls}>
-            <ShapeRow width={gridExtent(progGrid).width} gap={gap} bleed={shapeRowBleed} />
+            <View style={{ height: MIN_TOUCH_SIZE + gap }}>
+              <Deferred>
+                <ShapeRow width={gridExtent(progGrid).width} gap={gap} bleed={shapeRowBleed} />
+              </Deferred>
+            </View>
             <ProgKeys grid={progGrid} scrolls={scrolls} />
             {!twoPanes && <BaseKeys grid={baseGrid} scrolls={scrolls} />}
           </ScrollIfNeeded>

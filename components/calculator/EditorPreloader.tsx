@@ -1,8 +1,9 @@
-import { memo, type ReactNode, startTransition, Suspense, use, useEffect, useState } from 'react';
+import { memo, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { KeyEditor } from '@/components/key-editor/KeyEditor';
 import { RecentSheet } from '@/components/recent/RecentSheet';
 import { ShapeForm } from '@/components/shapes/ShapeForm';
 import { Tape } from '@/components/tape/Tape';
+import { Prerender } from '@/components/ui/Prerender';
 import { emptyKey } from '@/lib/keypad/prog-keys';
 
 const EDITORS = [
@@ -13,17 +14,8 @@ const EDITORS = [
 ];
 
 const START_DELAY_MS = 200;
-const NEVER = new Promise<null>(() => {});
 
-function NeverReady(): ReactNode {
-  return use(NEVER);
-}
-
-/**
- * Renders each editor once after the start, so that its code is loaded by the time it is opened. A
- * transition gives way to keys. Its result is dropped, because it stays suspended: a hidden editor
- * would be mounted, and on Android its focused field could raise the keyboard.
- */
+/** Loads the editors one by one after the start, in transitions, which give way to a key. */
 export const EditorPreloader = memo(function EditorPreloader(): ReactNode {
   const [index, setIndex] = useState(-1);
   useEffect(() => {
@@ -36,10 +28,9 @@ export const EditorPreloader = memo(function EditorPreloader(): ReactNode {
   const Editor = EDITORS[index];
   return (
     Editor && (
-      <Suspense key={index}>
+      <Prerender key={index}>
         <Editor />
-        <NeverReady />
-      </Suspense>
+      </Prerender>
     )
   );
 });

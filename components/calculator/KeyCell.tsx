@@ -25,7 +25,7 @@ export function KeyCell({ target, testID, ...view }: KeyCellProps): ReactNode {
         .runOnJS(true)
         .withTestId(testID)
         .maxDuration(MAX_PRESS_MS)
-        // The gesture's own outcome is no guide: a second thumb on the key, as in 100, joins it on
+        // The gesture's outcome cannot be used: a second thumb on the key, as in 100, joins it on
         // Android and makes it fail on iOS. Its touch events are the same on both.
         .onTouchesDown(({ changedTouches }) => changedTouches.forEach(() => presses.down(target)))
         .onTouchesUp(() => presses.release(target))

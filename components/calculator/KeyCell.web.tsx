@@ -14,7 +14,7 @@ export function KeyCell({ target, style, children }: KeyCellProps): ReactNode {
 
   function onPointerDown({ nativeEvent: pointer, target: element }: PointerEvent): void {
     if (pointer.button !== 0) return;
-    // A finger stays captured by what it first touched, and so would never leave the key.
+    // Browsers capture a touch on its first element, which would stop `onPointerLeave` from firing.
     if (element instanceof Element) element.releasePointerCapture(pointer.pointerId);
     presses.down(target);
   }

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { type BlockProps, KeyBlock } from '@/components/keypad/KeyBlock';
 import { ProgKeyCap } from '@/components/keypad/ProgKeyCap';
 import { useAppState } from '@/context/app';
-import { MemKey } from './MemKey';
+import { EmptyMemKey } from './EmptyMemKey';
 import { TouchKey } from './TouchKey';
 import { type ProgKeyProps, useProgKey } from './use-prog-key';
 
@@ -19,7 +19,8 @@ export function ProgKeys({ grid, scrolls }: BlockProps): ReactNode {
   return (
     <KeyBlock grid={grid} scrolls={scrolls}>
       {progKeys.map((progKey) => {
-        const Key = progKey.type === 'mem' ? MemKey : ProgrammableKey;
+        const Key =
+          progKey.type === 'mem' && progKey.memValue === null ? EmptyMemKey : ProgrammableKey;
         return <Key key={progKey.slot} progKey={progKey} grid={grid} />;
       })}
     </KeyBlock>

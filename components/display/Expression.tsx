@@ -25,7 +25,7 @@ export function Expression({
     calculation.phase === 'failed' ? 0 : splitLines(calculation.steps).length,
   );
   const isBlocked = useAppState(isInputBlocked);
-  // Half a number would read as another number, so what would cover a part hides all of it.
+  // It is hidden under a message or the menu, since a half-covered number reads as another.
   const isCovered = useAppState(
     (state) => displayNotice(state) !== null || (compact && state.clipboardMenuOpen),
   );

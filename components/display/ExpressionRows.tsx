@@ -5,7 +5,7 @@ import { useAppState } from '@/context/app';
 import { useTranslation } from '@/context/translation';
 import type { ExpressionLayout } from '@/lib/layout/display-layout';
 import { LABEL_CHIP, wrapExpression } from '@/lib/layout/wrap-expression';
-import { localizePiece } from '@/lib/tape/pieces';
+import { localizePiece, type Piece } from '@/lib/tape/pieces';
 
 type Props = { layout: ExpressionLayout; indent: number };
 
@@ -20,22 +20,28 @@ export function ExpressionRows({ layout, indent }: Props): ReactNode {
     paddingHorizontal: fontSize * LABEL_CHIP.padding,
     borderRadius: fontSize * LABEL_CHIP.padding,
   };
-  return wrapExpression(calculation, progKeys, { ...layout, indent }).map((pieces, row) => (
-    <View key={row} style={[styles.row, { height: rowHeight }]}>
-      {pieces.map((piece, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          style={[
-            styles.text,
-            typeof piece === 'string' ? { fontSize } : [styles.label, labelSize],
-          ]}
-        >
-          {localizePiece(piece, language)}
-        </Text>
-      ))}
-    </View>
-  ));
+  const textSize = { fontSize, lineHeight: rowHeight };
+
+  const renderPiece = (piece: Piece, key: number): ReactNode => (
+    <Text
+      key={key}
+      allowFontScaling={false}
+      style={[styles.text, typeof piece === 'string' ? textSize : [styles.label, labelSize]]}
+    >
+      {localizePiece(piece, language)}
+    </Text>
+  );
+
+  return wrapExpression(calculation, progKeys, { ...layout, indent }).map((pieces, row) =>
+    // Most rows are one run of text, and a view around it would be rendered at every key.
+    pieces.every((piece) => typeof piece === 'string') ? (
+      renderPiece(pieces.join(''), row)
+    ) : (
+      <View key={row} style={[styles.row, { height: rowHeight }]}>
+        {pieces.map(renderPiece)}
+      </View>
+    ),
+  );
 }
 
 const styles = StyleSheet.create({
@@ -44,6 +50,7 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILY.medium,
     fontVariant: ['tabular-nums'],
     includeFontPadding: false,
+    textAlign: 'right',
     color: DISPLAY_COLORS.textSecondary,
   },
   label: { overflow: 'hidden', color: DISPLAY_COLORS.text, backgroundColor: DISPLAY_COLORS.tile },

@@ -22,7 +22,7 @@ function ResultText({ layout: { width, height, fontSize } }: Props): ReactNode {
     ? t(`error.${calculation.error}`)
     : localize(resultText(calculation), language);
   const shown = shownOperand(calculation);
-  // A typed digit has just been spoken as its key's name.
+  // Typed digits are not announced, since the screen reader has just read their key.
   useAnnouncement(hasFailed || (shown && !isTyped(shown)) ? text : null);
 
   return (

@@ -4,7 +4,7 @@ import type { KeyActions } from './activation-props';
 export function activationProps({ press, longPress }: KeyActions): DOMAttributes<Element> {
   return {
     onClick(event) {
-      // A click that a finger or a mouse made has a count, and has been handled as a touch.
+      // `detail` is 0 only for a keyboard or a screen reader. Other clicks were handled as touches.
       if (event.detail === 0) press.run();
     },
     onContextMenu(event) {

@@ -19,7 +19,7 @@ type Props = {
   placement: Placement;
   grid: KeyGrid;
   dropTarget: SharedValue<number | null>;
-  /** Whether the key waits for the one to swap with. */
+  /** Whether the key is the first of a swap made by two taps. */
   marked: boolean;
   onPress: (placement: Placement) => void;
   onDrop: (keyId: BaseKeyId, position: number) => void;

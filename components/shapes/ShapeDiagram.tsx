@@ -18,7 +18,7 @@ type Props = { shapeId: ShapeId; highlighted: Letter | null; height: number };
 const LETTER_SIZE = 18;
 const DASHES = '4 5';
 
-/** The shape with its letters. The dimension being typed is lit. */
+/** The shape with its letters. The dimension being typed is highlighted. */
 export const ShapeDiagram = memo(function ShapeDiagram({
   shapeId,
   highlighted,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
@@ -45,6 +45,10 @@ export function StepEditor({ target }: { target: EditTarget }): ReactNode {
   const error = errorCode ? t(`error.${errorCode}`) : null;
   const title = t('tape.line', { number: lineIndexOf(calculation.steps, index) + 1 });
   const shape = shapeOf(step.operand);
+
+  // With `autoFocus`, iOS would not select the old number, and typing would add to it.
+  const input = useRef<TextInput>(null);
+  useEffect(() => input.current?.focus(), []);
 
   function change(part: Partial<StepDraft>): void {
     setDraft({ ...draft, ...part });
@@ -105,7 +109,7 @@ export function StepEditor({ target }: { target: EditTarget }): ReactNode {
             <NumberField
               testIDPrefix="tape"
               label={t(rateOf(step.operand) ? 'tape.rate' : 'editor.value')}
-              autoFocus
+              inputRef={input}
               selectTextOnFocus
               returnKeyType="done"
               value={draft.valueText}

@@ -43,7 +43,7 @@ function Patch({ touch: { x, y }, onExpire }: { touch: Touch; onExpire: () => vo
     const timer = setTimeout(() => setIsTimeUp(true), SHIELD_MS);
     return () => clearTimeout(timer);
   }, []);
-  // It outlasts a finger that is on it, whose lifting would otherwise click what lies beneath.
+  // It stays while a finger is on it, or lifting that finger would click what lies beneath.
   useEffect(() => {
     if (isTimeUp && !isTouched) onExpire();
   }, [isTimeUp, isTouched, onExpire]);

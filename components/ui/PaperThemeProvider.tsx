@@ -9,9 +9,9 @@ function paperThemeFor(scheme: Scheme): MD3Theme {
     // Paper's Babel plugin has no path for `MD3DarkTheme`, and importing it loads all of Paper.
     ...DefaultTheme,
     dark: scheme === 'dark',
-    // Nothing fades or grows, so nothing is waited for and reduced motion has nothing to switch off.
+    // Paper's animations are off, so that no press waits for one.
     animation: { scale: 0 },
-    // Segmented buttons take five times this.
+    // Paper multiplies this by five for segmented buttons.
     roundness: RADIUS.control / 5,
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILY.medium, fontWeight: 'normal', letterSpacing: 0 },

@@ -19,7 +19,7 @@ type Props = PropsWithChildren<{
   maxWidth?: number;
 }>;
 
-/** A keyboard on a phone held sideways leaves less than this, and the field needs the header's room. */
+/** Below this height, as above a keyboard in landscape, the header is hidden to make room for the field. */
 const MIN_HEIGHT_FOR_HEADER = 240;
 /** The width that the header's buttons, its dot and their gaps take from the title. */
 const BESIDE_ONE_BUTTON = 78;
@@ -108,6 +108,6 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.sm,
   },
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary },
-  // It centres the title, and gives way to a long one.
+  // It balances the left button to centre the title, and shrinks for a long title.
   spacer: { width: MIN_TOUCH_SIZE, flexShrink: 100_000 },
 }));

@@ -17,7 +17,7 @@ type Props<Option> = {
   fontSize?: number;
   onChange: (option: Option) => void;
   testIDPrefix: string;
-  /** How far the control stands in from the page's margin on each side. */
+  /** The extra margin on each side, which the labels cannot use. */
   indent?: number;
 };
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** Names where it goes, so that a double tap cannot go back twice, and a page opened by its address has somewhere to go. */
+/** Unlike `router.back`, this cannot go back twice on a double tap, and it works without history. */
 export function goBackTo(destination: '/' | '/settings' = '/'): void {
   router.dismissTo(destination);
 }

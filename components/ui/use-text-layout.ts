@@ -9,7 +9,7 @@ type TextLayout = {
   fontScale: number;
 };
 
-/** For text that cannot wrap, and so is sized before it is drawn. */
+/** The width and font scale needed to size text that cannot wrap. */
 export function useTextLayout(): TextLayout {
   const { fontScale } = useWindowDimensions();
   return {

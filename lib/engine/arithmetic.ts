@@ -1,6 +1,6 @@
 /**
  * Decimal arithmetic whose shown digits are those of exact arithmetic. Each operation returns a
- * finite amount in range, never a negative zero, or throws a fault for `attempt` to catch.
+ * finite amount in range, never a negative zero, or throws an error for `attempt` to catch.
  */
 import { Decimal } from 'decimal.js';
 

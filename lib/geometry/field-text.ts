@@ -38,7 +38,7 @@ export function fieldHelperText(
 ): string | null {
   if (!reading) return null;
   const { t, language } = translation;
-  // A diameter typed as the radius orders four times the concrete.
+  // Showing the diameter catches one typed as the radius, which would give four times the area.
   const diameter =
     role === 'radius' &&
     t('form.diameter', { number: formatLocalAmount(reading.amount.times(2), language) });

@@ -1,4 +1,4 @@
-/** The fill and ink of a key. */
+/** The background and text colours of a key. */
 import { type ColorPair, KEY_COLORS, NEUTRAL } from '@/constants/key-colors';
 import { type Scheme, THEME_COLORS } from '@/constants/tokens';
 import { BASE_KEY_COMMANDS } from './base-keys';

@@ -15,7 +15,7 @@ export type PressTracker = {
   release: (target: PressTarget) => void;
   /** Without a target, cancels whichever key is down. */
   cancel: (target?: PressTarget) => void;
-  /** A whole press with no finger: a screen reader's, or a hardware key's. */
+  /** A complete press from a screen reader or a hardware key. */
   activate: (target: PressTarget) => void;
   hold: (target: PressTarget) => void;
 };

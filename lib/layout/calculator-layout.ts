@@ -1,5 +1,5 @@
 /**
- * Shares the screen out among the display, the shape row and the keys. It depends on the screen
+ * Divides the screen between the display, the shape row and the keys. It depends on the screen
  * alone, so nothing that the display shows can move a key.
  */
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/constants/tokens';
@@ -30,7 +30,7 @@ const MIN_LANDSCAPE_WIDTH = 480;
 
 type Heights = { display: number; prog: number; base: number };
 
-/** Heights here include the gap. `height` is what the shape row leaves. */
+/** Heights here include the gap. `height` excludes the shape row. */
 function stackedHeights(height: number, gap: number): Heights {
   const touchRow = MIN_TOUCH_SIZE + gap;
   const rows = PROG_ROWS + BASE_ROWS;
@@ -104,7 +104,7 @@ export function getEditorGrids(
   };
 }
 
-/** The width of a tile with its gap. Unless all fit, the edge cuts one, to show that more follow. */
+/** The width of a tile with its gap. If not all fit, half of one shows as a hint to scroll. */
 export function shapeTilePitch(rowWidth: number, gap: number, tiles: number): number {
   const fitting = rowWidth / (MIN_TOUCH_SIZE + gap);
   return rowWidth / (fitting >= tiles ? tiles : Math.floor(fitting - 0.55) + 0.55);

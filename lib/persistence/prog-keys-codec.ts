@@ -7,15 +7,15 @@ function toRecord({ slot, type, colorIndex, ...content }: ProgKey): JsonObject {
   return { slot, type, value: null, label: null, op: null, memValue: null, ...content, colorIndex };
 }
 
-/** A record whose type is damaged still tells it by the field that is filled. */
-function evidentType({ value, op, memValue }: JsonObject): KeyType {
+/** Infers a damaged type from the field that is filled. */
+function inferType({ value, op, memValue }: JsonObject): KeyType {
   if (value) return 'number';
   if (op) return 'function';
   return memValue ? 'mem' : 'empty';
 }
 
 function contentOf(record: JsonObject, parser: LenientParser): KeyContent {
-  const type = parser.field(FIELD.keyType, record.type, evidentType(record));
+  const type = parser.field(FIELD.keyType, record.type, inferType(record));
   switch (type) {
     case 'empty':
       return { type };

@@ -15,7 +15,7 @@ export const settingsCodec: Codec<Settings> = {
       leftHanded: parser.field(FIELD.flag, record.leftHanded, fallback.leftHanded),
       sound: parser.field(FIELD.flag, record.sound, fallback.sound),
       haptics: parser.field(FIELD.flag, record.haptics, fallback.haptics),
-      language: parser.field(FIELD.language, record.language, fallback.language),
+      language: parser.field(FIELD.language, record.language, null) ?? fallback.language,
     };
   },
 };

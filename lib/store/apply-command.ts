@@ -48,7 +48,7 @@ export function applyCommand(state: AppState, command: Command): Partial<AppStat
   return {
     clipboardMenuOpen: false,
     preparedOverlay: null,
-    // A message with a way back to a lost key outlasts a stray press.
+    // Undo for a cleared key must survive a stray press.
     message: message && 'previous' in message ? message : null,
     limitNotice: limitNotice && command.type !== 'clear',
     ...(next.phase === 'failed' ? { calculation: next } : show(state, next)),

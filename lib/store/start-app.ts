@@ -1,4 +1,4 @@
-/** Puts the app together on a device, with all that was stored read in. It never rejects. */
+/** Creates the store and its actions for a device, and reads what is stored. It never rejects. */
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/lib/device/device';
 import { createPressTracker, type PressTracker } from '@/lib/keypad/press-tracker';
@@ -20,7 +20,7 @@ export type App = {
 
 export async function startApp(device: Device): Promise<App> {
   const store = await persistStore(
-    createStore(() => initialState(device.language())),
+    createStore(() => initialState(device.language)),
     device.storage,
   );
   const actions = createActions(store);

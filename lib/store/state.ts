@@ -87,12 +87,12 @@ export function displayNotice(state: AppState): 'message' | 'limitNotice' | 'sto
   return state.storageNotice ? 'storageNotice' : null;
 }
 
-export function initialState(deviceLanguage: string | null): AppState {
+export function initialState(getDeviceLanguage: () => string | null): AppState {
   return {
     calculation: CLEARED,
     progKeys: DEFAULT_PROG_KEYS,
     basePlacements: DEFAULT_PLACEMENTS,
-    settings: initialSettings(deviceLanguage),
+    settings: initialSettings(getDeviceLanguage),
     recentResults: [],
     undo: null,
     lastShapes: {},

@@ -79,7 +79,7 @@ export function tapeAsText(steps: Step[], translation: Translation): string {
   const { t, language } = translation;
   const rows = getTapeLines(steps).map(({ kind, start, end, amount }, index) => {
     const own = steps.slice(start, end);
-    // In words, a key or a shape on its own has already given its value.
+    // A lone key or shape is written with its value, so its amount would only repeat that.
     const isSaid = kind === 'term' && own.length === 1 && own[0]?.operand.modifiers.length === 0;
     const words = [`${index + 1})`, ...own.map((step) => describeStep(step, translation))];
     return amount && !isSaid ? [...words, formatLocalTotal(amount, language)] : words;

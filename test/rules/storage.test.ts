@@ -45,8 +45,9 @@ test('a fresh install has eight Empty keys and no notice, and keeps its first la
   const app = await start(createRecordingDevice({ language: 'sk' }));
   expect(app.state().progKeys.map(({ type }) => type)).toEqual(Array(8).fill('empty'));
   expect(app.state().storageNotice).toBe(false);
-  app.device.language = () => 'en';
+  app.device.language = jest.fn(() => 'en');
   expect((await app.restart()).state().settings).toEqual(storedSettings({ language: 'sk' }));
+  expect(app.device.language).not.toHaveBeenCalled();
 });
 
 test('a change writes its own key, in the documented form, and no other', async () => {

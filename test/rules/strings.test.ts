@@ -22,5 +22,5 @@ test.each([
   ['cs', 'en'],
   [null, 'en'],
 ])('a device in %s starts the app in %s', (deviceLanguage, expected) => {
-  expect(initialSettings(deviceLanguage).language).toBe(expected);
+  expect(initialSettings(() => deviceLanguage).language).toBe(expected);
 });

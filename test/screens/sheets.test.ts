@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 import formatOne from '../fixtures/format-1.json';
 import { storedKeys, storedResults, storedSettings, tilersKeys } from '../stored-data';
-import { find, get, hold, openApp, press, tap } from './driver';
+import { find, get, hold, openApp, press, tap, wait } from './driver';
 
 test('a recent result becomes the next operand, and its sheet closes', async () => {
   await openApp({ stored: { recentResults: storedResults(3) } });
@@ -61,6 +61,8 @@ test('a screen that throws gives way to Try again, and nothing is lost', async (
     if (this.props.children === 'Posledné výsledky') throw new Error('A fault in rendering');
     return render.call(this);
   });
+  // The same fault must not show while the sheet is only being preloaded.
+  for (let step = 0; step < 6; step++) await wait(200);
   await tap('open-recent');
   expect(screen.getByRole('heading', { name: 'Niečo sa pokazilo' })).toBeVisible();
   await tap('try-again');

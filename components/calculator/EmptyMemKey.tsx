@@ -14,8 +14,8 @@ import { type ProgKeyProps, useProgKey } from './use-prog-key';
 const SWINGS = [-6, 6, -4, 4, 0];
 const SWING_MS = 60;
 
-/** A MEM key. With nothing to recall it shakes, or under reduced motion says so. */
-export const MemKey = memo(function MemKey({ progKey, grid }: ProgKeyProps): ReactNode {
+/** A MEM key with nothing to recall. It shakes, or under reduced motion says so. */
+export const EmptyMemKey = memo(function EmptyMemKey({ progKey, grid }: ProgKeyProps): ReactNode {
   const { onPress: recall, ...key } = useProgKey({ progKey, grid });
   const { actions } = useApp();
   const offset = useSharedValue(0);
