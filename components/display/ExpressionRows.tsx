@@ -13,7 +13,8 @@ export function ExpressionRows({ layout, indent }: Props): ReactNode {
   const { language } = useTranslation();
   const calculation = useAppState((state) => state.calculation);
   const progKeys = useAppState((state) => state.progKeys);
-  const { fontSize, rowHeight } = layout;
+  const { rowHeight } = layout;
+  const { rows, fontSize } = wrapExpression(calculation, progKeys, { ...layout, indent });
 
   const labelSize = {
     fontSize: fontSize * LABEL_CHIP.scale,
@@ -32,7 +33,7 @@ export function ExpressionRows({ layout, indent }: Props): ReactNode {
     </Text>
   );
 
-  return wrapExpression(calculation, progKeys, { ...layout, indent }).map((pieces, row) =>
+  return rows.map((pieces, row) =>
     // Most rows are one run of text, and a view around it would be rendered at every key.
     pieces.every((piece) => typeof piece === 'string') ? (
       renderPiece(pieces.join(''), row)

@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AutoFitText } from '@/components/ui/AutoFitText';
-import { DISPLAY_COLORS } from '@/constants/tokens';
+import { DISPLAY_COLORS, FONT_FAMILY } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
 import { useTranslation } from '@/context/translation';
 import { groupDigits } from '@/lib/engine/format';
 import { resultInCents, subtotalOf } from '@/lib/engine/readout';
 import type { DisplayLayout } from '@/lib/layout/display-layout';
+import { fitFontSize } from '@/lib/layout/fit-text';
 import { formatLocalTotal, localize } from '@/lib/numbers/localize';
 import { ActionChip } from './ActionChip';
 import { UndoChip } from './UndoChip';
 import { useDisplayHint } from './use-display-hint';
 
 const HINT_SIZE = 15;
+/** A hint that does not fit at this size takes two lines. */
+const MIN_HINT_SIZE = 12;
 const UNDO_WIDTH = 72;
 
 function SubtotalText({
@@ -29,14 +32,25 @@ function SubtotalText({
     const amount = subtotalOf(calculation);
     return amount ? formatLocalTotal(amount, language) : '';
   });
+  if (hint) {
+    const size = Math.max(MIN_HINT_SIZE, fitFontSize(hint, width, HINT_SIZE));
+    return (
+      <Text
+        testID="subtotal"
+        allowFontScaling={false}
+        style={[styles.text, styles.hint, { fontSize: size, lineHeight: size + 2 }]}
+      >
+        {hint}
+      </Text>
+    );
+  }
   return (
     <AutoFitText
       testID="subtotal"
-      text={hint ?? subtotal}
-      weight={hint ? 'medium' : 'bold'}
+      text={subtotal}
       color={DISPLAY_COLORS.textSecondary}
       width={width}
-      size={hint ? HINT_SIZE : fontSize}
+      size={fontSize}
       style={styles.text}
     />
   );
@@ -74,4 +88,5 @@ export function SubtotalLine({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, textAlign: 'right' },
+  hint: { fontFamily: FONT_FAMILY.medium, color: DISPLAY_COLORS.textSecondary },
 });

@@ -1,6 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { G, Path, Svg, Text } from 'react-native-svg';
+import { Deferred } from '@/components/ui/Deferred';
 import { GroupedList } from '@/components/ui/GroupedList';
 import {
   type Drawing,
@@ -33,35 +34,37 @@ export const ShapeDiagram = memo(function ShapeDiagram({
         accessible
         role="img"
         aria-label={t('form.diagram', { shape: t(`shape.${shapeId}`) })}
-        style={styles.frame}
+        style={[styles.frame, { height: height + 2 * SPACE.sm }]}
       >
-        <Svg width="100%" height={height} viewBox={DRAWING_VIEW_BOX}>
-          <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeWidth={1.5}>
-            <Path d={outline} fill={primaryContainer} stroke={primary} strokeWidth={2} />
-            {detail !== undefined && <Path d={detail} stroke={textSecondary} />}
-            {hidden !== undefined && (
-              <Path d={hidden} stroke={primary} strokeOpacity={0.5} strokeDasharray={DASHES} />
-            )}
-            {marks.map(({ letter, path, at: [x, y], guide }) => (
-              <Fragment key={letter}>
-                {guide && <Path d={path} stroke={textSecondary} strokeDasharray={DASHES} />}
-                {letter === highlighted && (
-                  <Path testID={`lit-${letter}`} d={path} stroke={primary} strokeWidth={4.5} />
-                )}
-                <Text
-                  x={x}
-                  y={y + LETTER_SIZE * 0.3}
-                  textAnchor="middle"
-                  fontFamily={FONT_FAMILY.bold}
-                  fontSize={LETTER_SIZE}
-                  fill={letter === highlighted ? primary : textSecondary}
-                >
-                  {letter}
-                </Text>
-              </Fragment>
-            ))}
-          </G>
-        </Svg>
+        <Deferred>
+          <Svg width="100%" height={height} viewBox={DRAWING_VIEW_BOX}>
+            <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeWidth={1.5}>
+              <Path d={outline} fill={primaryContainer} stroke={primary} strokeWidth={2} />
+              {detail !== undefined && <Path d={detail} stroke={textSecondary} />}
+              {hidden !== undefined && (
+                <Path d={hidden} stroke={primary} strokeOpacity={0.5} strokeDasharray={DASHES} />
+              )}
+              {marks.map(({ letter, path, at: [x, y], guide }) => (
+                <Fragment key={letter}>
+                  {guide && <Path d={path} stroke={textSecondary} strokeDasharray={DASHES} />}
+                  {letter === highlighted && (
+                    <Path testID={`lit-${letter}`} d={path} stroke={primary} strokeWidth={4.5} />
+                  )}
+                  <Text
+                    x={x}
+                    y={y + LETTER_SIZE * 0.3}
+                    textAnchor="middle"
+                    fontFamily={FONT_FAMILY.bold}
+                    fontSize={LETTER_SIZE}
+                    fill={letter === highlighted ? primary : textSecondary}
+                  >
+                    {letter}
+                  </Text>
+                </Fragment>
+              ))}
+            </G>
+          </Svg>
+        </Deferred>
       </View>
     </GroupedList>
   );

@@ -20,7 +20,7 @@ type Props = {
   onEdit: (stepIndex: number) => void;
 };
 
-const LINE_NUMBER_WIDTH = 32;
+const LINE_NUMBER_WIDTH = 36;
 
 /** The width that the line number and the far margin take. */
 export const TAPE_ROW_INSETS = LINE_NUMBER_WIDTH + SPACE.md;

@@ -53,8 +53,8 @@ export function resultLine(calculation) {
 }
 
 export function expressionRows(calculation, keys, space) {
-  return wrapExpression(calculation, keys, { fontSize: 20, indent: 0, ...space }).map((pieces) =>
-    pieces.map((piece) => localizePiece(piece, 'en')).join(''),
+  return wrapExpression(calculation, keys, { fontSize: 20, indent: 0, ...space }).rows.map(
+    (pieces) => pieces.map((piece) => localizePiece(piece, 'en')).join(''),
   );
 }
 

@@ -139,3 +139,12 @@ test('rows break before a + or − where they can', () => {
   });
   expect(rows).toEqual(['230 + 18.9 + 2 × 24.9', ' + 6 × 1.29 + 14']);
 });
+
+test('a narrow row shrinks to show its last number', () => {
+  const rows = expressionRows(calculate('230 + 12.5663706144'), [], {
+    width: 196,
+    maxRows: 1,
+    indent: 45,
+  });
+  expect(rows).toEqual(['… + 12.5663706144']);
+});
