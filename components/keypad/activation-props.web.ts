@@ -9,7 +9,10 @@ export function activationProps({ press, longPress }: KeyActions): DOMAttributes
     },
     onContextMenu(event) {
       event.preventDefault();
-      longPress?.run();
+      // A held finger opens the context menu too, after its own long press has already acted.
+      const { nativeEvent } = event;
+      const isFinger = nativeEvent instanceof PointerEvent && nativeEvent.pointerType === 'touch';
+      if (!isFinger) longPress?.run();
     },
   };
 }

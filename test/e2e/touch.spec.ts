@@ -74,6 +74,19 @@ test('the editor opens by a hold, a tap on an Empty key or a right click, and a 
   expect(await phone.stored('progKeys')).toEqual(tilersKeys());
 });
 
+test('holding ⌫ deletes one number, though the browser also asks for its context menu', async ({
+  phone,
+}) => {
+  await phone.press('12 + 345');
+  await phone.hold('key-back');
+  await phone
+    .get('key-back')
+    .evaluate((key) =>
+      key.dispatchEvent(new PointerEvent('contextmenu', { bubbles: true, pointerType: 'touch' })),
+    );
+  await expect(phone.get('expression')).toHaveText('12 +');
+});
+
 test('a rotation cancels the key that is down', async ({ phone, page }) => {
   await phone.press('100 +');
   await phone.touch('touchStart', await phone.centre('key-d7'));
