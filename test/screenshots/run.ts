@@ -10,7 +10,20 @@ const SLOVAK_AT_NIGHT = {
 const SCENES = {
   async calculator(phone) {
     await phone.open({ progKeys: tilersKeys() });
-    await phone.press('18.55 * P2 * P1');
+    await phone.press('12.5 + 3 * 4.2 + 18.9 + 2 * P2 + 18.4 + 0.89 + 6 * 1.29 + 14');
+  },
+  async tape(phone) {
+    await phone.open({ progKeys: tilersKeys() });
+    for (const room of [
+      ['4.2', '3.6'],
+      ['3.1', '2.8'],
+      ['2.4', '1.5'],
+    ]) {
+      await phone.sendShape('rectangle', room);
+      await phone.press('+');
+    }
+    await phone.press('10 P5 * P2 + 14 * P3 =');
+    await phone.tap('open-tape');
   },
   async 'key-editor'(phone) {
     await phone.open({ progKeys: tilersKeys() });
