@@ -21,7 +21,7 @@ export function ColorSwatches({ value, onChange }: Props): ReactNode {
       </AppText>
       <View role="radiogroup" aria-label={t('editor.color')} style={styles.row}>
         {COLOR_INDEXES.map((index) => {
-          const { name, [scheme]: paint } = KEY_COLORS[index];
+          const { name, [scheme]: swatch } = KEY_COLORS[index];
           return (
             <PressableOpacity
               key={name}
@@ -32,8 +32,8 @@ export function ColorSwatches({ value, onChange }: Props): ReactNode {
               onPress={() => onChange(index)}
               style={[styles.ring, index === value && styles.selectedRing]}
             >
-              <View style={[styles.swatch, { backgroundColor: paint.background }]}>
-                {index === value && <Icon name="checkmark" color={paint.text} size={18} />}
+              <View style={[styles.swatch, { backgroundColor: swatch.background }]}>
+                {index === value && <Icon name="checkmark" color={swatch.text} size={18} />}
               </View>
             </PressableOpacity>
           );

@@ -15,17 +15,17 @@ import { useTranslation } from '@/context/translation';
 import { isInputBlocked } from '@/lib/store/state';
 import { RecentItem } from './RecentItem';
 
-const LINES_IN_VIEW = 6;
+const ITEMS_IN_VIEW = 6;
 
 export function RecentSheet(): ReactNode {
   const styles = useStyles();
   const { actions, tape } = useApp();
   const { t } = useTranslation();
-  const room = useTextLayout();
-  const lines = useAppState((state) => state.recentResults);
+  const textLayout = useTextLayout();
+  const items = useAppState((state) => state.recentResults);
   const isBlocked = useAppState(isInputBlocked);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const hasLines = lines.length > 0;
+  const hasItems = items.length > 0;
   const hint = isBlocked ? 'recent.blocked' : 'recent.hint';
 
   if (isConfirmingClear) {
@@ -45,7 +45,7 @@ export function RecentSheet(): ReactNode {
     <BottomSheet title={t('recent.title')} onDismiss={actions.closeOverlay}>
       <View style={styles.content}>
         <SheetHeader title={t('recent.title')}>
-          {hasLines && (
+          {hasItems && (
             <Button
               variant="danger"
               label={t('recent.clear')}
@@ -55,14 +55,14 @@ export function RecentSheet(): ReactNode {
           )}
           <CloseButton onPress={actions.closeOverlay} />
         </SheetHeader>
-        {hasLines ? (
+        {hasItems ? (
           <FlatList
-            data={lines}
-            initialNumToRender={LINES_IN_VIEW}
+            data={items}
+            initialNumToRender={ITEMS_IN_VIEW}
             windowSize={5}
             tabIndex={0}
             renderItem={({ item, index }) => (
-              <RecentItem item={item} index={index} disabled={isBlocked} {...room} />
+              <RecentItem item={item} index={index} disabled={isBlocked} {...textLayout} />
             )}
             style={styles.list}
           />
@@ -70,8 +70,8 @@ export function RecentSheet(): ReactNode {
           <IconBadge name="time-outline" />
         )}
         <SheetHint
-          text={t(hasLines ? hint : 'recent.empty')}
-          style={[styles.hint, !hasLines && styles.explanation]}
+          text={t(hasItems ? hint : 'recent.empty')}
+          style={[styles.hint, !hasItems && styles.explanation]}
         />
       </View>
     </BottomSheet>
@@ -80,14 +80,13 @@ export function RecentSheet(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   content: { flexShrink: 1, gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.sm },
-  // Half of the last line shows, to say that there are more.
+  // Half of the last item shows, to say that there are more.
   list: {
-    maxHeight: (LINES_IN_VIEW - 0.5) * 63,
+    maxHeight: (ITEMS_IN_VIEW - 0.5) * 63,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADIUS.card,
   },
-
   hint: { textAlign: 'center' },
   explanation: { fontSize: 15 },
 }));

@@ -15,7 +15,7 @@ type RunningTotal = { sum: Amount; term: Amount };
 const START: RunningTotal = { sum: ZERO, term: ZERO };
 
 /** Steps never change, so a key at the thousandth number works out only that one. */
-const cache = new WeakMap<Step, { before: RunningTotal; after: RunningTotal }>();
+const totalsByStep = new WeakMap<Step, { before: RunningTotal; after: RunningTotal }>();
 
 function close({ sum, term }: RunningTotal): Amount {
   return add(sum, term);
@@ -40,10 +40,10 @@ function applyStep(before: RunningTotal, step: Step): RunningTotal {
 export function runningTotals(steps: Step[]): RunningTotal[] {
   let before = START;
   return steps.map((step) => {
-    let known = cache.get(step);
+    let known = totalsByStep.get(step);
     if (known?.before !== before) {
       known = { before, after: applyStep(before, step) };
-      cache.set(step, known);
+      totalsByStep.set(step, known);
     }
     before = known.after;
     return known.after;
