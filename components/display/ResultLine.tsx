@@ -6,21 +6,19 @@ import { DISPLAY_COLORS } from '@/constants/tokens';
 import { useApp, useAppState } from '@/context/app';
 import { useTranslation } from '@/context/translation';
 import { isTyped } from '@/lib/engine/operand';
-import { resultText, shownOperand } from '@/lib/engine/readout';
+import { shownOperand } from '@/lib/engine/readout';
 import type { LineLayout } from '@/lib/layout/display-layout';
-import { localize } from '@/lib/numbers/localize';
+import { localResultText } from '@/lib/numbers/localize';
 
 type Props = { layout: LineLayout };
 
 const ERROR_SCALE = 0.6;
 
 function ResultText({ layout: { width, height, fontSize } }: Props): ReactNode {
-  const { t, language } = useTranslation();
+  const translation = useTranslation();
   const calculation = useAppState((state) => state.calculation);
   const hasFailed = calculation.phase === 'failed';
-  const text = hasFailed
-    ? t(`error.${calculation.error}`)
-    : localize(resultText(calculation), language);
+  const text = localResultText(calculation, translation);
   const shown = shownOperand(calculation);
   // Typed digits are not announced, since the screen reader has just read their key.
   useAnnouncement(hasFailed || (shown && !isTyped(shown)) ? text : null);

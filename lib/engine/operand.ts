@@ -49,6 +49,11 @@ export function isTyped({ source, modifiers }: Operand): boolean {
   return source === 'typed' && modifiers.length === 0;
 }
 
+/** Whether it is only a number, with no label, shape or modifier. */
+export function isPlain({ origin, modifiers }: Operand): boolean {
+  return !origin && modifiers.length === 0;
+}
+
 export function isWorkedOut({ source, modifiers }: Operand): boolean {
   return source === 'derived' || modifiers.some((modifier) => modifier !== 'negate');
 }
@@ -90,7 +95,6 @@ export function negated(operand: Operand): Operand {
   const rate = rateOf(operand);
   if (rate) return withModifier(negated(rate), 'percent');
   // A label or a shape describes the text, so that text must stay as it is.
-  const isBare = !operand.origin && operand.modifiers.length === 0;
-  if (isBare) return { ...operand, text: toggleSign(operand.text) };
+  if (isPlain(operand)) return { ...operand, text: toggleSign(operand.text) };
   return beforeModifier(operand, 'negate') ?? withModifier(operand, 'negate');
 }

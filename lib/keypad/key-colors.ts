@@ -22,5 +22,5 @@ export function baseKeyColors({ keyId, colorIndex }: Placement, scheme: Scheme):
 export function progKeyColors({ type, colorIndex }: ProgKey, scheme: Scheme): ColorPair {
   const { background, textSecondary } = THEME_COLORS[scheme];
   const isBlank = type === 'empty' && colorIndex === NEUTRAL;
-  return isBlank ? { background: background, text: textSecondary } : KEY_COLORS[colorIndex][scheme];
+  return isBlank ? { background, text: textSecondary } : KEY_COLORS[colorIndex][scheme];
 }

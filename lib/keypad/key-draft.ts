@@ -18,7 +18,6 @@ export type DraftValidation = {
   /** What Save would store. Null while a field of the chosen type is invalid. */
   key: ProgKey | null;
   value: NumberReading;
-  label: string | null;
   isLabelTooLong: boolean;
 };
 
@@ -63,5 +62,5 @@ export function validateDraft(
 
   const content = getContent();
   const key = content && { slot: original.slot, colorIndex: draft.colorIndex, ...content };
-  return { key, value, label, isLabelTooLong };
+  return { key, value, isLabelTooLong };
 }

@@ -3,9 +3,8 @@ import { advance } from '@/lib/engine/advance';
 import { toAmount } from '@/lib/engine/arithmetic';
 import { type Calculation, CLEARED, type Command, valueCommand } from '@/lib/engine/calculation';
 import { attemptedCalculation, writeEnding, writeSteps } from '@/lib/engine/expression';
-import { resultText } from '@/lib/engine/readout';
-import { localize } from '@/lib/numbers/localize';
-import { localizePiece, stepPieces } from '@/lib/tape/pieces';
+import { localResultText } from '@/lib/numbers/localize';
+import { piecesAsText, stepPieces } from '@/lib/tape/pieces';
 import type { Translation } from '@/lib/translate';
 import { BASE_KEY_COMMANDS } from './base-keys';
 import { keyValueText } from './key-legends';
@@ -30,7 +29,7 @@ const AROUND_FUNCTION: Record<Operation, [Command[], Command[]]> = {
 
 function work(
   commands: (Command | null)[],
-  { t, language }: Translation,
+  translation: Translation,
 ): { calculation: string; result: string } {
   const outcome = [...commands.filter((command) => command !== null), eq].reduce<Calculation>(
     advance,
@@ -39,11 +38,8 @@ function work(
   const shown = attemptedCalculation(outcome);
   const pieces = [...writeSteps(shown, Infinity).flatMap(stepPieces), writeEnding(shown) || ':'];
   return {
-    calculation: pieces.map((piece) => localizePiece(piece, language)).join(''),
-    result:
-      outcome.phase === 'failed'
-        ? t(`error.${outcome.error}`)
-        : localize(resultText(outcome), language),
+    calculation: piecesAsText(pieces, translation.language),
+    result: localResultText(outcome, translation),
   };
 }
 

@@ -2,7 +2,7 @@ import { toAmount } from '@/lib/engine/arithmetic';
 import { equalitySign } from '@/lib/engine/format';
 import { describeShape } from '@/lib/geometry/sent-shape';
 import type { ProgKey } from '@/lib/keypad/prog-keys';
-import { ELLIPSIS, localizePiece, missingBrackets, withoutStaleLabels } from '@/lib/tape/pieces';
+import { ELLIPSIS, missingBrackets, piecesAsText, withoutStaleLabels } from '@/lib/tape/pieces';
 import type { Translation } from '@/lib/translate';
 import type { RecentResult } from './recent-results';
 
@@ -11,9 +11,7 @@ function describeExpression(
   keys: ProgKey[],
   { t, language }: Translation,
 ): string {
-  const text = withoutStaleLabels(expression, keys)
-    .map((piece) => localizePiece(piece, language))
-    .join('');
+  const text = piecesAsText(withoutStaleLabels(expression, keys), language);
   const balanced = missingBrackets(expression) + text;
   if (!text.startsWith(ELLIPSIS)) return balanced;
   // Format 1 did not count lines.

@@ -50,3 +50,7 @@ export function missingBrackets(pieces: Piece[]): string {
 export function localizePiece(piece: Piece, language: Language): string {
   return typeof piece === 'string' ? localize(piece, language) : piece.label;
 }
+
+export function piecesAsText(pieces: Piece[], language: Language): string {
+  return pieces.map((piece) => localizePiece(piece, language)).join('');
+}

@@ -3,7 +3,7 @@ import type { Amount } from '@/lib/engine/arithmetic';
 import type { Step } from '@/lib/engine/calculation';
 import { OPERATOR_SIGNS, writeOperand } from '@/lib/engine/expression';
 import { type Line, lineAmounts, splitLines } from '@/lib/engine/lines';
-import type { Operand } from '@/lib/engine/operand';
+import { isPlain, type Operand } from '@/lib/engine/operand';
 import { tryTotal } from '@/lib/engine/readout';
 import {
   describeShape,
@@ -23,10 +23,6 @@ export type NumberPart =
   | { variant: 'strong' | 'detail'; text: string }
   | { variant: 'icon'; shapeId: SentShape['shapeId'] };
 
-function isPlain({ operand }: Step): boolean {
-  return !operand.origin && operand.modifiers.length === 0;
-}
-
 export function getTapeLines(steps: Step[]): TapeLine[] {
   const lines = splitLines(steps);
   const amounts = lineAmounts(steps, lines);
@@ -35,7 +31,7 @@ export function getTapeLines(steps: Step[]): TapeLine[] {
     return {
       ...line,
       amount:
-        line.kind === 'term' && own.length === 1 && own.every(isPlain)
+        line.kind === 'term' && own.length === 1 && own.every(({ operand }) => isPlain(operand))
           ? null
           : (amounts[index] ?? null),
     };
